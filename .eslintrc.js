@@ -1,0 +1,89 @@
+const devAndTest = {
+  group: ['**/dev/**', '**/test/**', '**/bench/**'],
+  message: 'Shipped code works with dev/, test/ and bench/ deleted.',
+};
+const layers = (...names) => ({
+  group: names.map(name => `../**/${name}/**`),
+  message: 'A layer imports only those below it: see docs/architecture.md.',
+});
+const frameworks = {
+  group: ['react', 'react-*', '@react-*', 'firebase*', 'node:*'],
+  message: 'domain/ and contracts/ know nothing of React or I/O.',
+};
+const wholeIconSet = {
+  name: 'lucide-react-native',
+  allowTypeImports: true,
+  message:
+    'Import lucide-react-native/icons/<name>: the index is 2,200 modules.',
+};
+const restrict = (files, ...patterns) => ({
+  files,
+  rules: {
+    '@typescript-eslint/no-restricted-imports': [
+      'error',
+      { paths: [wholeIconSet], patterns: [devAndTest, ...patterns] },
+    ],
+  },
+});
+const missingOnHermes = 'Hermes does not have it.';
+
+module.exports = {
+  root: true,
+  extends: ['@react-native', 'plugin:react-native-a11y/basic'],
+  env: { es2022: true },
+  ignorePatterns: ['build', '.dev', 'android', 'ios'],
+  rules: {
+    'react-native-a11y/has-accessibility-hint': 'off',
+    'react-native/no-unused-styles': 'off',
+    'react-native/no-color-literals': 'error',
+  },
+  overrides: [
+    {
+      files: ['*.ts', '*.tsx'],
+      excludedFiles: ['test/**'],
+      rules: {
+        '@typescript-eslint/no-explicit-any': 'error',
+        '@typescript-eslint/explicit-function-return-type': [
+          'error',
+          { allowExpressions: true },
+        ],
+      },
+    },
+    {
+      files: ['src/**', 'contracts/**'],
+      rules: {
+        'no-restricted-globals': [
+          'error',
+          { name: 'TextDecoder', message: missingOnHermes },
+          { name: 'URL', message: 'Import it from react-native-url-polyfill.' },
+        ],
+        'no-restricted-properties': [
+          'error',
+          { property: 'toSorted', message: missingOnHermes },
+          { property: 'groupBy', message: missingOnHermes },
+          { property: 'tz', message: 'Time zones are the proxy’s job.' },
+        ],
+      },
+    },
+    {
+      files: ['functions/**', 'dev/**', 'scripts/**', 'bench/**', 'test/**'],
+      env: { node: true },
+    },
+    { files: ['test/**'], env: { jest: true, browser: true } },
+    restrict(['App.tsx', 'src/**']),
+    restrict(['functions/**'], layers('src')),
+    restrict(['src/components/**'], layers('screens')),
+    restrict(['src/hooks/**'], layers('screens', 'components')),
+    restrict(['src/store/**'], layers('screens', 'components', 'hooks')),
+    restrict(
+      ['src/api/**', 'src/platform/**'],
+      layers('screens', 'components', 'hooks', 'store'),
+    ),
+    restrict(
+      ['src/domain/**'],
+      frameworks,
+      layers('screens', 'components', 'hooks', 'store', 'api', 'platform'),
+    ),
+    restrict(['contracts/**'], frameworks, layers('src', 'functions')),
+  ],
+};

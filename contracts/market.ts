@@ -1,0 +1,173 @@
+import { z } from 'zod';
+import type { Endpoint } from './endpoint';
+import { LIMITS } from './limits';
+import { symbolSchema } from './symbol';
+
+const TRADING_SESSIONS = ['pre', 'regular', 'post'] as const;
+export type TradingSession = (typeof TRADING_SESSIONS)[number];
+export type Session = TradingSession | 'closed';
+
+const intervalSchema = z.enum(['5m', '1d']);
+export type Interval = z.infer<typeof intervalSchema>;
+
+const listingSchema = z.object({
+  symbol: z.string(),
+  name: z.string(),
+  /** For display, such as "Nasdaq". */
+  exchange: z.string(),
+  /** Null when the instrument has none; absent when it was not looked up. */
+  sector: z.string().nullable().optional(),
+});
+export type Listing = z.infer<typeof listingSchema>;
+
+const figure = z.number().nullable();
+
+export const quoteSchema = z.object({
+  symbol: z.string(),
+  name: z.string().nullable(),
+  currency: z.string().nullable(),
+  /** The last trade, extended hours included. */
+  price: z.number(),
+  priceSession: z.enum(TRADING_SESSIONS),
+  tradedAt: z.iso.datetime().nullable(),
+  /** The exchange date of the regular session that the figures below describe. */
+  tradingDate: z.iso.date(),
+  /** That session's closing price; null while it is open. */
+  regularClose: figure,
+  /** `(regularClose ?? price) - close`. */
+  change: figure,
+  changePct: figure,
+  open: figure,
+  high: figure,
+  low: figure,
+  /** The close of the session before `tradingDate`. */
+  close: figure,
+  volume: figure,
+  bid: figure,
+  ask: figure,
+  bidSize: figure,
+  askSize: figure,
+  /** The exchange's clock at `fetchedAt`, and its offset from UTC in minutes. */
+  session: z.enum([...TRADING_SESSIONS, 'closed']),
+  utcOffset: z.number(),
+  /** When the upstream gave these figures, however long they were cached. */
+  fetchedAt: z.iso.datetime(),
+});
+export type Quote = z.infer<typeof quoteSchema>;
+
+// z.array() allocates for each element, and a history has 70,000 of them.
+const column = z.custom<number[]>(
+  value => Array.isArray(value) && value.every(Number.isFinite),
+  'expected finite numbers',
+);
+
+/** Oldest first, one array a field: half the size of one object a bar. */
+const barColumnsSchema = z
+  .object({
+    /** Epoch ms: a 5-minute bar's start, or 00:00 UTC of a daily bar's exchange date. */
+    time: column,
+    open: column,
+    high: column,
+    low: column,
+    close: column,
+    volume: column,
+    /** These two come with 5-minute bars only. */
+    session: z.array(z.enum(TRADING_SESSIONS)).optional(),
+    utcOffset: column.optional(),
+  })
+  .refine(
+    bars =>
+      Object.values(bars).every(
+        values => !values || values.length === bars.time.length,
+      ),
+    'columns differ in length',
+  );
+export type BarColumns = z.infer<typeof barColumnsSchema>;
+
+export const barsReplySchema = z.object({
+  symbol: z.string(),
+  interval: intervalSchema,
+  bars: barColumnsSchema,
+  /** Times of the bars that were left out as stray prints. */
+  strayTimes: column,
+  /** The exchange's offset from UTC at `fetchedAt`, in minutes. */
+  utcOffset: z.number(),
+  /**
+   * The next regular open, or the time by which the next close is final. Until
+   * then no daily bar appears or changes, but for that of an open session.
+   */
+  settledUntil: z.iso.datetime(),
+  fetchedAt: z.iso.datetime(),
+});
+export type BarsReply = z.infer<typeof barsReplySchema>;
+
+/** Not checked one by one: a bad symbol must not fail its batch. */
+const symbolBatch = z.object({
+  symbols: z
+    .string()
+    .transform(text => text.split(',').filter(part => part.trim() !== ''))
+    .pipe(
+      z
+        .array(z.string())
+        .min(1, 'give at least one symbol')
+        .max(
+          LIMITS.symbolsPerRequest,
+          `at most ${LIMITS.symbolsPerRequest} symbols a request`,
+        ),
+    ),
+});
+
+export const searchEndpoint = {
+  service: 'market',
+  method: 'GET',
+  path: '/search',
+  input: z.object({ q: z.string().trim().min(1).max(LIMITS.searchLength) }),
+  output: z.object({ results: z.array(listingSchema) }),
+} satisfies Endpoint;
+
+/** The symbol search for whole symbols, many at once, with their sectors. */
+export const exactSearchEndpoint = {
+  service: 'market',
+  method: 'GET',
+  path: '/search/exact',
+  input: symbolBatch,
+  output: z.object({
+    results: z.array(listingSchema),
+    unknown: z.array(z.string()),
+    /** The upstream could not say whether these exist. */
+    unchecked: z.array(z.string()),
+  }),
+} satisfies Endpoint;
+export type ExactSearchReply = z.infer<typeof exactSearchEndpoint.output>;
+
+export const quotesEndpoint = {
+  service: 'market',
+  method: 'GET',
+  path: '/quotes',
+  input: symbolBatch,
+  output: z.object({
+    quotes: z.array(quoteSchema),
+    unavailable: z.array(z.string()),
+  }),
+} satisfies Endpoint;
+export type QuotesReply = z.infer<typeof quotesEndpoint.output>;
+
+export const barsEndpoint = {
+  service: 'market',
+  method: 'GET',
+  path: '/bars',
+  input: z
+    .object({
+      symbol: symbolSchema,
+      interval: intervalSchema,
+      /** Inclusive exchange dates. Without them, all the history there is. */
+      from: z.iso.date().optional(),
+      to: z.iso.date().optional(),
+    })
+    .refine(({ from, to }) => !from || !to || from <= to, {
+      path: ['to'],
+      message: 'must not be before "from"',
+    }),
+  output: barsReplySchema,
+} satisfies Endpoint;
+export type BarsRequest = z.output<typeof barsEndpoint.input>;

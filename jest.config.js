@@ -1,0 +1,57 @@
+// These ship only ES modules, or untranspiled source.
+const packagesToTransform = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify',
+  '@flyerhq',
+  '@invertase',
+  '@?firebase',
+  'lucide-react-native',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'react-error-boundary',
+  'trading-signals',
+  '@noble',
+  '@ungap',
+  'd3-[^/]+',
+  'internmap',
+  'p-limit',
+  'yocto-queue',
+  'htmlparser2',
+  'dom[^/]+',
+  'entities',
+];
+
+const shared = {
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${packagesToTransform.join('|')})/)`,
+  ],
+  modulePathIgnorePatterns: ['<rootDir>/build', '<rootDir>/\\.dev'],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
+    },
+    {
+      ...shared,
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      testMatch: ['<rootDir>/test/app/**/*.test.{ts,tsx}'],
+    },
+    {
+      ...shared,
+      displayName: 'emulator',
+      testMatch: ['<rootDir>/test/emulator/**/*.test.ts'],
+    },
+  ],
+};

@@ -1,0 +1,51 @@
+import fc from 'fast-check';
+import { normalizeSymbol } from '../../../contracts/symbol';
+
+test.each(['$brk.b', 'BRK/B', 'BRK-B', ' brk–b '])('%s is BRK-B', text => {
+  expect(normalizeSymbol(text)).toBe('BRK-B');
+});
+
+test.each([
+  'VOD.L',
+  '^RUT',
+  'CL=F',
+  '0005.HK',
+  'J&KBANK.NS',
+  'GBPUSD=X',
+  'RCI-B.TO',
+  'T',
+  'L',
+])('%s is already spelt right', symbol => {
+  expect(normalizeSymbol(symbol)).toBe(symbol);
+});
+
+test('a class and an exchange are told apart', () => {
+  expect(normalizeSymbol('rci.b.to')).toBe('RCI-B.TO');
+  expect(normalizeSymbol('BAC$B')).toBe('BAC-PB');
+});
+
+test.each([
+  '',
+  '$',
+  '.L',
+  '/NQ',
+  'A B',
+  '../x',
+  'SPAXX**',
+  '=1+1',
+  'A'.repeat(21),
+])('"%s" is no symbol', text => {
+  expect(normalizeSymbol(text)).toBeNull();
+});
+
+test('a symbol keeps its spelling, and is safe as a document id', () => {
+  fc.assert(
+    fc.property(fc.stringMatching(/^[$^]?[a-zA-Z0-9./&=$-]{1,12}$/), text => {
+      const symbol = normalizeSymbol(text);
+      fc.pre(symbol !== null);
+      expect(normalizeSymbol(symbol)).toBe(symbol);
+      expect(symbol).not.toMatch(/[/,\s]|^\./);
+    }),
+    { numRuns: 1000 },
+  );
+});
