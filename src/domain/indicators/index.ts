@@ -1,0 +1,6 @@
+export { findIndicator, INDICATORS } from './catalogue';
+export type { Indicator, IndicatorId } from './catalogue';
+export { computeIndicator } from './compute';
+export { linesToDraw, type DrawnLine } from './linesToDraw';
+export { defaultParameters, parametersSchema, warmUpBars } from './parameters';
+export type { IndicatorLines } from './types';

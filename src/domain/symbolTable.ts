@@ -1,0 +1,81 @@
+import Papa from 'papaparse';
+import { looksLikeTicker } from './symbolWords';
+
+const NAME =
+  '(?:(?:stock|ticker|security|trading)[ _]?)?(?:symbol|ticker)s?(?: ?/ ?[a-z]+| ?\\([a-z ]+\\))?:?';
+const HEADING = new RegExp(`^${NAME}$`, 'i');
+const LONE_HEADING = new RegExp(`^[,;\\t| "]*${NAME}[,;\\t| "]*$`, 'im');
+const HEADING_BESIDE_DELIMITER = new RegExp(
+  `([,;\\t|])[ "]*${NAME}[ "]*(?:\\1|$)|^[ "]*${NAME}[ "]*([,;\\t|])`,
+  'im',
+);
+
+/** Hands over each row's trimmed cells, without holding the whole table. */
+export function forEachRow(
+  text: string,
+  delimiter: string,
+  visit: (cells: string[]) => void,
+): void {
+  // A delimiter ends every line: without one, papaparse searches the rest of
+  // the file for it after each quoted cell. It also allows no space before a quote.
+  const prepared = `${text}\n`
+    .replace(/\n/g, `${delimiter}\n`)
+    .replace(/([,;\t|\n]) +"/g, '$1"');
+  Papa.parse<string[]>(prepared, {
+    delimiter,
+    newline: '\n',
+    step: ({ data, errors }) => {
+      const runaway =
+        errors.length > 0 && data.find(cell => cell.includes('\n'));
+      if (runaway) {
+        const start = runaway.slice(0, 20).split(delimiter)[0];
+        throw new Error(
+          `The quotation mark before “${start}” is never closed. Remove it, or export the file again.`,
+        );
+      }
+      visit(data.map(cell => cell.trim()));
+    },
+  });
+}
+
+/** What follows a Symbol or Ticker heading that has a line to itself, or null. */
+export function belowLoneHeading(text: string): string | null {
+  const below = text.split(LONE_HEADING).slice(1);
+  return below.length > 0 ? below.join('') : null;
+}
+
+/** The Symbol or Ticker column of a table, or null if the text has no such table. */
+export function symbolColumn(text: string): string[] | null {
+  const beside = HEADING_BESIDE_DELIMITER.exec(text);
+  if (!beside) {
+    return null;
+  }
+  const entries: string[] = [];
+  let table: { column: number; heading: string; width: number } | undefined;
+  // An empty row or a line of text may end the table, and another may follow.
+  let interrupted = true;
+
+  forEachRow(text, beside[1] ?? beside[2], cells => {
+    const filled = cells.filter(Boolean).length;
+    const column =
+      interrupted && filled > 1
+        ? cells.findIndex(cell => HEADING.test(cell))
+        : -1;
+    if (column >= 0) {
+      table = { column, heading: cells[column], width: filled };
+    }
+    if (!table) {
+      return;
+    }
+    interrupted = filled < 2 || (interrupted && cells.length <= table.width);
+    const entry = cells[table.column];
+    if (
+      entry &&
+      entry !== table.heading &&
+      (!interrupted || looksLikeTicker(entry))
+    ) {
+      entries.push(entry);
+    }
+  });
+  return table ? entries : null;
+}
