@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import { chartTypeSchema, rangeSchema } from './chart';
+import { LIMITS } from './limits';
+
+/** Epoch ms. Of two edits to one thing, the higher stamp wins. */
+const stamp = z.number();
+
+const watchItemSchema = z.object({
+  exchange: z.string(),
+  companyName: z.string(),
+  /** Null when the instrument has none; absent until it has been fetched. */
+  sector: z.string().nullable().optional(),
+  position: z.number(),
+  addedAt: stamp,
+  updatedAt: stamp,
+});
+export type WatchItem = z.infer<typeof watchItemSchema>;
+
+export const watchListSchema = z.object({
+  id: z.string(),
+  name: z
+    .string()
+    .trim()
+    .min(1, 'Give the list a name.')
+    .max(
+      LIMITS.listNameLength,
+      `Use at most ${LIMITS.listNameLength} characters.`,
+    ),
+  tagColor: z.string().regex(/^#[0-9A-Fa-f]{6}$/),
+  position: z.number(),
+  sort: z.enum(['manual', 'symbol', 'change', 'volume']),
+  multiChartIndicator: z.string().nullable(),
+  multiChartType: chartTypeSchema,
+  multiChartRange: rangeSchema,
+  scanRange: rangeSchema,
+  /** With `own`, each symbol follows whichever of its extremes came last. */
+  scanTrend: z.enum(['up', 'down', 'own']),
+  watchItems: z.record(z.string(), watchItemSchema),
+  createdAt: stamp,
+  updatedAt: stamp,
+});
+export type WatchList = z.infer<typeof watchListSchema>;
+
+export const noteSchema = z.object({
+  symbol: z.string(),
+  body: z.string().max(LIMITS.noteLength),
+  updatedAt: stamp,
+});
+export type Note = z.infer<typeof noteSchema>;
+
+export const settingsSchema = z.object({
+  refreshSeconds: z.literal([0, 5, 15, 30, 60]),
+  decimals: z.literal([2, 4]),
+  marketBarSymbols: z.array(z.string()).max(LIMITS.marketBarSymbols),
+  /** Empty until the user sets one. */
+  browserHome: z.string().max(LIMITS.addressLength),
+  updatedAt: stamp,
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = {
+  refreshSeconds: 15,
+  decimals: 2,
+  marketBarSymbols: ['SPY', 'QQQ', 'AAPL', 'MSFT', 'NVDA'],
+  browserHome: '',
+  updatedAt: 0,
+};

@@ -1,0 +1,5 @@
+import type { PageSettings } from '../PageSettings';
+
+export const pageSettings: PageSettings = JSON.parse(
+  document.getElementById('settings')?.textContent ?? '',
+);

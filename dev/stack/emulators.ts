@@ -1,0 +1,89 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createWriteStream, existsSync } from 'node:fs';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { FUNCTIONS_URL, PROJECT_ID } from '../addresses';
+
+/** The emulator starts a process for each request that finds the others busy. */
+const PARALLEL_REQUESTS = 8;
+const WARM_PROCESSES = { market: 4, account: 1, billing: 1, social: 1 };
+
+type Options = {
+  folder: string;
+  keepData: boolean;
+  env: Record<string, string>;
+};
+
+function warmUp(): Promise<unknown> {
+  return Promise.allSettled(
+    Object.entries(WARM_PROCESSES).flatMap(([name, count]) =>
+      Array.from({ length: count }, () =>
+        fetch(`${FUNCTIONS_URL}/${name}/`, { method: 'HEAD' }),
+      ),
+    ),
+  );
+}
+
+/** Starts Auth, Firestore and Functions. Returns how to stop them. */
+export async function startEmulators(
+  { folder, keepData, env }: Options,
+  signal: AbortSignal,
+): Promise<() => Promise<unknown>> {
+  const args = [
+    'emulators:start',
+    '--only',
+    'auth,firestore,functions',
+    '--project',
+    PROJECT_ID,
+  ];
+  if (keepData) {
+    args.push(
+      '--export-on-exit=data',
+      ...(existsSync(`${folder}/data`) ? ['--import=data'] : []),
+    );
+  }
+  const cli = spawn('firebase', args, {
+    cwd: folder,
+    // In its own group it gets one SIGINT, from us. A second would cut its export short.
+    detached: true,
+    stdio: ['ignore', 'pipe', 'pipe'],
+    env: {
+      ...process.env,
+      ...env,
+      FUNCTIONS_EMULATOR_PARALLEL: String(PARALLEL_REQUESTS),
+      FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+      METADATA_SERVER_DETECTION: 'none',
+      NO_UPDATE_NOTIFIER: '1',
+      npm_config_offline: 'true',
+      XDG_CONFIG_HOME: path.resolve(folder),
+    },
+  });
+  const logFile = `${folder}/emulators.log`;
+  const log = createWriteStream(logFile);
+  cli.stdout.pipe(log, { end: false });
+  cli.stderr.pipe(log, { end: false });
+
+  const exited = once(cli, 'exit');
+  const stop = (): Promise<unknown> => {
+    if (!cli.killed) {
+      cli.kill('SIGINT');
+    }
+    return exited;
+  };
+  signal.addEventListener('abort', stop);
+
+  await new Promise<void>((resolve, reject) => {
+    createInterface(cli.stdout).on(
+      'line',
+      line => line.includes('All emulators ready') && resolve(),
+    );
+    exited.then(
+      () =>
+        reject(new Error(`The Firebase emulators stopped. See ${logFile}.`)),
+      reject,
+    );
+  });
+  await warmUp();
+  return stop;
+}

@@ -1,0 +1,21 @@
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+const envFile = path.resolve(__dirname, process.env.ENV_FILE ?? '.env');
+if (existsSync(envFile)) {
+  process.loadEnvFile(envFile);
+}
+
+const builtInSettings = Object.entries(process.env).filter(([name]) =>
+  /^(FUNCTIONS_URL|FIREBASE_(API_KEY|\w+_ID)|GOOGLE_\w+_CLIENT_ID|SENTRY_DSN)$/.test(
+    name,
+  ),
+);
+const root = __dirname.replace(/\W/g, '\\$&');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel writes the settings into the code, so cached output is only good for the same ones.
+  cacheVersion: JSON.stringify(builtInSettings.sort()),
+  resolver: { blockList: [new RegExp(`^${root}.(build|\\.dev)\\b`)] },
+});

@@ -1,0 +1,68 @@
+import {
+  DarkTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import SheetHost from '../components/common/SheetHost';
+import ToastHost from '../components/common/ToastHost';
+import { useServices } from '../hooks/useRuntime';
+import { linking } from '../navigation/linking';
+import RootStack from '../navigation/RootStack';
+import { colors } from '../theme';
+import FailureScreen from './FailureScreen';
+import StorageNotice from './StorageNotice';
+
+const AT_HOME = { routes: [{ name: 'Tabs' }] };
+
+const theme: Theme = {
+  ...DarkTheme,
+  colors: {
+    primary: colors.gold,
+    notification: colors.gold,
+    background: colors.page,
+    card: colors.chart,
+    text: colors.text,
+    border: colors.border,
+  },
+};
+
+function renderCrash({ resetErrorBoundary }: FallbackProps): ReactElement {
+  return (
+    <FailureScreen
+      title="Something went wrong"
+      detail="Your lists and notes are still on this phone."
+      action={{ label: 'Back to Home', onPress: resetErrorBoundary }}
+    />
+  );
+}
+
+/** The screens, and what is drawn over them. */
+export default function Shell(): ReactElement {
+  const { crashReports } = useServices();
+  const [hasCrashed, setHasCrashed] = useState(false);
+  return (
+    <ErrorBoundary
+      fallbackRender={renderCrash}
+      onError={error => {
+        crashReports.report(error);
+        setHasCrashed(true);
+      }}
+    >
+      {/* After a crash, the link that launched the app must not lead back into it. */}
+      <NavigationContainer
+        theme={theme}
+        linking={linking}
+        initialState={hasCrashed ? AT_HOME : undefined}
+        documentTitle={{ enabled: false }}
+      >
+        <SheetHost>
+          <RootStack />
+        </SheetHost>
+      </NavigationContainer>
+      <StorageNotice />
+      <ToastHost />
+    </ErrorBoundary>
+  );
+}

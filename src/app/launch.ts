@@ -1,0 +1,40 @@
+import { QueryClient } from '@tanstack/react-query';
+import { Market } from '../api/market/Market';
+import { PriceCache } from '../api/market/PriceCache';
+import { DeviceRecords } from '../store/persistence/DeviceRecords';
+import {
+  keepDeviceSlicesSaved,
+  loadDeviceSlices,
+} from '../store/persistence/deviceSlices';
+import { createStore } from '../store/store';
+import { showToast } from '../utils/showToast';
+import { followDevice } from './followDevice';
+import type { Runtime } from './Runtime';
+import type { Services } from './Services';
+
+/** Opens what the device holds and starts the background work. Waits for no network. */
+export async function launch(services: Services): Promise<Runtime> {
+  const priceCache = new PriceCache(services.priceStorage);
+  const records = new DeviceRecords(services.userStorage, () =>
+    priceCache.clear(),
+  );
+  const market = new Market(services.marketData, priceCache, () =>
+    showToast('Prices could not be refreshed. Trying again shortly.'),
+  );
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: { retry: false },
+      mutations: { networkMode: 'always' },
+    },
+  });
+
+  const store = createStore(
+    { services, records },
+    await loadDeviceSlices(records),
+  );
+  const runtime = { services, store, records, queryClient, market };
+  keepDeviceSlicesSaved(store, records);
+  followDevice(runtime);
+  market.quotes.restore();
+  return runtime;
+}

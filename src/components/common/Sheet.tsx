@@ -1,0 +1,23 @@
+import { useIsFocused } from '@react-navigation/native';
+import { use, useId, useLayoutEffect, type ComponentProps } from 'react';
+import { SheetHostContext } from './SheetHost';
+import SheetPanel from './SheetPanel';
+
+type Props = Omit<ComponentProps<typeof SheetPanel>, 'inView'>;
+
+/**
+ * A bottom sheet, open while it is mounted. Its children render in SheetHost,
+ * one pass later, so a text field must keep its state inside them.
+ */
+export default function Sheet(props: Props): null {
+  const id = useId();
+  const place = use(SheetHostContext);
+  const inView = useIsFocused();
+
+  useLayoutEffect(() => {
+    place(id, { inView, content: <SheetPanel {...props} inView={inView} /> });
+  }, [id, inView, place, props]);
+  useLayoutEffect(() => () => place(id, null), [id, place]);
+
+  return null;
+}

@@ -1,0 +1,48 @@
+import {
+  createContext,
+  Fragment,
+  useCallback,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { View } from 'react-native';
+import { layouts } from '../../theme';
+
+type HostedSheet = { content: ReactNode; inView: boolean };
+type PlaceSheet = (id: string, sheet: HostedSheet | null) => void;
+
+export const SheetHostContext = createContext<PlaceSheet>(() => {});
+
+type Props = { children: ReactNode };
+
+/** Draws sheets over the screens. A native modal would also cover the lock. */
+export default function SheetHost({ children }: Props): ReactElement {
+  const [sheets, setSheets] = useState(new Map<string, HostedSheet>());
+  const place = useCallback<PlaceSheet>((id, sheet) => {
+    setSheets(current => {
+      const next = new Map(current);
+      if (sheet) {
+        next.set(id, sheet);
+      } else {
+        next.delete(id);
+      }
+      return next;
+    });
+  }, []);
+
+  return (
+    <SheetHostContext value={place}>
+      <View
+        collapsable={false}
+        aria-hidden={[...sheets.values()].some(sheet => sheet.inView)}
+        style={layouts.fill}
+      >
+        {children}
+      </View>
+      {[...sheets].map(([id, sheet]) => (
+        <Fragment key={id}>{sheet.content}</Fragment>
+      ))}
+    </SheetHostContext>
+  );
+}

@@ -1,0 +1,53 @@
+import { min } from 'd3-array';
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { formatLocalTime } from '../../domain/time';
+import type { QuoteRefresh } from '../../hooks/market/useQuoteRefresh';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useSetting } from '../../hooks/useSetting';
+import Banner from '../common/Banner';
+
+type Props = { refresh: QuoteRefresh };
+
+/** Says why the prices on a screen are not live, and how old the oldest is. */
+export default function FreshnessBanner({
+  refresh,
+}: Props): ReactElement | null {
+  const { market, services } = useRuntime();
+  const online = useIsOnline();
+  const paused = useSetting('refreshSeconds') === 0;
+  const oldest = useSyncExternalStore(market.quotes.subscribe, () =>
+    min(refresh.symbols, symbol => {
+      const { quote, live } = market.quotes.get(symbol);
+      return live ? undefined : quote?.fetchedAt;
+    }),
+  );
+  const asOf =
+    oldest &&
+    `Cached prices as of ${formatLocalTime(oldest, services.marketClock())}.`;
+
+  if (!online) {
+    return (
+      <Banner
+        title="You are offline"
+        detail={asOf ?? 'Prices will load when you are back online.'}
+      />
+    );
+  }
+  if (refresh.problem) {
+    return (
+      <Banner
+        title="Prices are not updating"
+        detail={`${refresh.problem} ${asOf ?? ''}`}
+        action={{ label: 'Retry', onPress: refresh.refreshNow }}
+      />
+    );
+  }
+  return paused && asOf ? (
+    <Banner
+      title="Refresh is off"
+      detail={asOf}
+      action={{ label: 'Refresh', onPress: refresh.refreshNow }}
+    />
+  ) : null;
+}

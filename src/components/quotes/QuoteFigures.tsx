@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { formatNumber, formatPrice, formatVolume } from '../../domain/format';
+import { useQuote } from '../../hooks/market/useQuote';
+import { useSetting } from '../../hooks/useSetting';
+import FigureGrid from '../common/FigureGrid';
+
+type Props = { symbol: string };
+
+export default function QuoteFigures({ symbol }: Props): ReactElement {
+  const { quote } = useQuote(symbol);
+  const decimals = useSetting('decimals');
+  return (
+    <FigureGrid
+      figures={{
+        Open: formatPrice(quote?.open, decimals),
+        High: formatPrice(quote?.high, decimals),
+        Low: formatPrice(quote?.low, decimals),
+        'Prev close': formatPrice(quote?.close, decimals),
+        Bid: formatPrice(quote?.bid, decimals),
+        Ask: formatPrice(quote?.ask, decimals),
+        Volume: formatVolume(quote?.volume),
+        'Bid size': formatNumber(quote?.bidSize),
+        'Ask size': formatNumber(quote?.askSize),
+      }}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { QuoteEntry } from '../../api/market/QuoteBook';
+import { formatChange, formatPrice } from '../../domain/format';
+import { extendedMove, regularPrice } from '../../domain/quote';
+import { formatLocalTime } from '../../domain/time';
+import { useServices } from '../../hooks/useRuntime';
+import { useSetting } from '../../hooks/useSetting';
+import Text from '../common/Text';
+
+type Props = { entry: QuoteEntry };
+
+function captionOf(
+  { quote, live, unavailable }: QuoteEntry,
+  decimals: number,
+  now: number,
+): string | null {
+  if (!quote) {
+    return unavailable ? 'Unavailable' : null;
+  }
+  if (!live) {
+    return `as of ${formatLocalTime(quote.fetchedAt, now)}`;
+  }
+  const move = extendedMove(quote);
+  return move
+    ? `${move.label} ${formatPrice(move.price, decimals)}`
+    : formatChange(quote.change, quote.price, decimals);
+}
+
+/** A row's price, over its change or whatever matters more. */
+export default function QuotePrice({ entry }: Props): ReactElement {
+  const decimals = useSetting('decimals');
+  const caption = captionOf(entry, decimals, useServices().marketClock());
+  return (
+    <View style={styles.figures}>
+      <Text
+        testID="price"
+        variant="strong"
+        tone={entry.live ? 'text' : 'muted'}
+        maxFontSizeMultiplier={1.3}
+      >
+        {formatPrice(entry.quote && regularPrice(entry.quote), decimals)}
+      </Text>
+      {caption ? (
+        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
+          {caption}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ figures: { alignItems: 'flex-end' } });

@@ -1,0 +1,85 @@
+const DASH = '—';
+const MINUS = '−';
+
+type Figure = number | null | undefined;
+
+function isMissing(value: Figure): value is null | undefined {
+  return !Number.isFinite(value);
+}
+
+/** Rounds half away from zero as on paper, where 1.005 is 1.01. */
+export function roundTo(value: number, decimals: number): number {
+  const scale = 10 ** decimals;
+  const units = Math.round(Number((Math.abs(value) * scale).toFixed(6)));
+  return (Math.sign(value) * units) / scale;
+}
+
+export function formatNumber(value: Figure, decimals = 0): string {
+  if (isMissing(value)) {
+    return DASH;
+  }
+  const rounded = roundTo(value, decimals);
+  const digits = Math.abs(rounded)
+    .toFixed(decimals)
+    .replace(/^\d{4,}/, whole => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+  return rounded < 0 ? MINUS + digits : digits;
+}
+
+function formatSigned(value: Figure, decimals: number): string {
+  const positive = !isMissing(value) && roundTo(value, decimals) > 0;
+  return (positive ? '+' : '') + formatNumber(value, decimals);
+}
+
+/** The setting is a minimum: small prices need more places to mean anything. */
+export function priceDecimals(price: number, minimum: number): number {
+  const size = Math.abs(price);
+  if (size >= 1 || size === 0) {
+    return minimum;
+  }
+  return size < 0.01 ? 6 : 4;
+}
+
+export function formatPrice(price: Figure, minimum: number): string {
+  return formatNumber(price, priceDecimals(price ?? 0, minimum));
+}
+
+/** A change takes the places of the price that it belongs to. */
+export function formatChange(
+  change: Figure,
+  price: number,
+  minimum: number,
+): string {
+  return formatSigned(change, priceDecimals(price, minimum));
+}
+
+export function formatPercent(percent: Figure): string {
+  return isMissing(percent) ? DASH : `${formatSigned(percent, 2)}%`;
+}
+
+const MAGNITUDES = [
+  [1e12, 'T'],
+  [1e9, 'B'],
+  [1e6, 'M'],
+  [1e3, 'K'],
+] as const;
+
+export function formatVolume(volume: Figure): string {
+  if (isMissing(volume)) {
+    return DASH;
+  }
+  // 999,999 rounds up to 1.00M, and not to 1,000.00K.
+  const magnitude = MAGNITUDES.find(
+    ([size]) => Math.abs(volume) >= size * 0.999995,
+  );
+  return magnitude
+    ? formatNumber(volume / magnitude[0], 2) + magnitude[1]
+    : formatNumber(volume);
+}
+
+export function formatCurrency(code: string | null | undefined): string {
+  return code === 'GBp' || code === 'GBX' ? 'pence' : (code ?? '');
+}
+
+export function countOf(count: number, noun: string): string {
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+}

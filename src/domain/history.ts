@@ -1,0 +1,119 @@
+import type { BarsReply, Quote } from '../../contracts/market';
+import { barsFromColumns, type Bar } from './bar';
+import { DAY, exchangeDate, wallTime } from './time';
+
+const INTRADAY_FRESH_MS = 20_000;
+
+/** A symbol's bars, unbroken from one date to the time they were fetched. */
+export type History = Omit<BarsReply, 'bars'> & {
+  bars: readonly Bar[];
+  /** The first date that was asked for; null for all there is. */
+  from: string | null;
+};
+
+export function historyFromReply(
+  reply: BarsReply,
+  from: string | null,
+): History {
+  return { ...reply, bars: barsFromColumns(reply.bars), from };
+}
+
+export function reachesBackTo(history: History, date: string | null): boolean {
+  return history.from === null || (date !== null && history.from <= date);
+}
+
+/** How much longer a history needs no fetch. Quotes keep today's daily candle current. */
+export function msUntilOutdated(history: History, now: number): number {
+  const until =
+    history.interval === '1d'
+      ? Date.parse(history.settledUntil)
+      : Date.parse(history.fetchedAt) + INTRADAY_FRESH_MS;
+  return until - now;
+}
+
+/** The newest bar of a day that was over when the history was fetched. */
+export function lastSettledBar({
+  bars,
+  fetchedAt,
+  utcOffset,
+}: History): Bar | undefined {
+  const fetchDay =
+    Math.floor(wallTime({ time: Date.parse(fetchedAt), utcOffset }) / DAY) *
+    DAY;
+  let index = bars.length - 1;
+  while (index >= 0 && wallTime(bars[index]) >= fetchDay) {
+    index--;
+  }
+  return bars[index];
+}
+
+function samePrices(a: Bar, b: Bar): boolean {
+  return (
+    a.time === b.time &&
+    a.open === b.open &&
+    a.high === b.high &&
+    a.low === b.low &&
+    a.close === b.close
+  );
+}
+
+/**
+ * Brings a history up to date with its newest bars. Null when the two disagree
+ * about a settled bar, as they do after a split: then they must not be joined.
+ */
+export function joinHistory(old: History, tail: History): History | null {
+  const anchor = lastSettledBar(old);
+  const overlap = tail.bars.findIndex(bar => anchor && samePrices(bar, anchor));
+  if (!anchor || overlap < 0) {
+    return null;
+  }
+  const kept = old.bars.lastIndexOf(anchor);
+  const newer = tail.bars.slice(overlap).map((bar, offset) => {
+    const known = old.bars[kept + offset];
+    return known && samePrices(known, bar) && known.volume === bar.volume
+      ? known
+      : bar;
+  });
+  return {
+    ...tail,
+    from: old.from,
+    bars: [...old.bars.slice(0, kept), ...newer],
+    strayTimes: [
+      ...old.strayTimes.filter(time => time < anchor.time),
+      ...tail.strayTimes.filter(time => time > anchor.time),
+    ],
+  };
+}
+
+/**
+ * Daily bars with today's candle brought up to the quote. A pre- or post-market
+ * price never moves it: after the bell only the regular close completes a candle
+ * that was fetched half made.
+ */
+export function withQuote(history: History, quote: Quote): readonly Bar[] {
+  const { bars, interval, settledUntil, utcOffset } = history;
+  const last = bars.at(-1);
+  const time = Date.parse(quote.tradingDate);
+  const close =
+    quote.regularClose ??
+    (quote.priceSession === 'regular' ? quote.price : null);
+  const fetchedHalfMade =
+    exchangeDate({ time: Date.parse(settledUntil), utcOffset }) <=
+    quote.tradingDate;
+  const applies =
+    interval === '1d' && (quote.session === 'regular' || fetchedHalfMade);
+  if (!applies || !last || close === null || time < last.time) {
+    return bars;
+  }
+  const today = last.time === time ? last : undefined;
+  const open = today?.open ?? quote.open ?? close;
+  const candle: Bar = {
+    time,
+    open,
+    high: Math.max(today?.high ?? open, quote.high ?? close, close),
+    low: Math.min(today?.low ?? open, quote.low ?? close, close),
+    close,
+    volume: Math.max(today?.volume ?? 0, quote.volume ?? 0),
+  };
+  return (today ? bars.slice(0, -1) : bars).concat(candle);
+}

@@ -1,0 +1,31 @@
+import type { Quote } from '../../contracts/market';
+
+/** The price that the day's change belongs to. It stays put after the close. */
+export function regularPrice(quote: Quote): number {
+  return quote.regularClose ?? quote.price;
+}
+
+type ExtendedMove = {
+  label: 'Pre' | 'Post';
+  price: number;
+  change: number;
+  changePct: number;
+};
+
+/** The last pre- or post-market trade, against the regular close before it. */
+export function extendedMove({
+  price,
+  priceSession,
+  regularClose,
+}: Quote): ExtendedMove | null {
+  if (priceSession === 'regular' || !regularClose) {
+    return null;
+  }
+  const change = price - regularClose;
+  return {
+    label: priceSession === 'pre' ? 'Pre' : 'Post',
+    price,
+    change,
+    changePct: (100 * change) / regularClose,
+  };
+}

@@ -1,0 +1,48 @@
+import type { Quote } from '../../contracts/market';
+import type { Bar } from './bar';
+import { reachesBackTo, withQuote, type History } from './history';
+import {
+  firstDateOf,
+  tradingDayOf,
+  windowOf,
+  type BarWindow,
+  type Span,
+} from './ranges';
+import { DAY, exchangeDate, wallTime } from './time';
+
+/** The bars of a chosen range, inside the longer history that indicators warm up on. */
+export type Series = {
+  bars: readonly Bar[];
+  window: BarWindow;
+  /** How many bars of the range were left out as stray prints. */
+  strayCount: number;
+};
+
+/** Null when the history does not reach back far enough to show the whole range. */
+export function seriesOf(
+  history: History,
+  span: Span,
+  latest: { quote?: Quote; live: boolean },
+): Series | null {
+  const today = exchangeDate({
+    time: Date.parse(history.fetchedAt),
+    utcOffset: history.utcOffset,
+  });
+  if (!reachesBackTo(history, firstDateOf(span, today))) {
+    return null;
+  }
+  const { quote, live } = latest;
+  const bars =
+    quote && (live || quote.fetchedAt > history.fetchedAt)
+      ? withQuote(history, quote)
+      : history.bars;
+  const window = windowOf(span, bars, today);
+  const first = bars[window.start];
+  const strays = history.strayTimes.filter(
+    time =>
+      first &&
+      wallTime({ time, utcOffset: first.utcOffset }) >=
+        tradingDayOf(first) * DAY,
+  );
+  return { bars, window, strayCount: strays.length };
+}

@@ -1,0 +1,47 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { messageOf } from '../../utils/messageOf';
+import { useRuntime } from '../useRuntime';
+import { useSetting } from '../useSetting';
+
+const FIRST_WAIT_MS = 5000;
+/** Paces a long list, so that 2,000 symbols come round once a minute. */
+const MS_PER_SYMBOL = 25;
+
+export type QuoteRefresh = {
+  symbols: readonly string[];
+  /** Why the last refresh failed, until one succeeds. */
+  problem: string | null;
+  refreshNow: () => void;
+};
+
+/** Keeps these symbols' quotes fresh while the screen is in view and the app in front. */
+export function useQuoteRefresh(symbols: readonly string[]): QuoteRefresh {
+  const { market } = useRuntime();
+  const chosenMs = useSetting('refreshSeconds') * 1000;
+  const everyMs =
+    chosenMs && Math.max(chosenMs, symbols.length * MS_PER_SYMBOL);
+  const { dataUpdatedAt, errorUpdatedAt, refetch } = useQuery({
+    queryKey: ['quotes', symbols.join()],
+    queryFn: ({ signal }) =>
+      market
+        .refreshQuotes(symbols, chosenMs || FIRST_WAIT_MS, signal)
+        .then(() => null),
+    enabled: symbols.length > 0,
+    subscribed: useIsFocused(),
+    refetchInterval: () => market.quoteBackOff.nextDelay(everyMs),
+    // A good refresh reaches the rows through the quote book, and leaves the screen alone.
+    notifyOnChangeProps: ['status'],
+    gcTime: 10_000,
+  });
+  const { error } = market.quoteBackOff;
+
+  return {
+    symbols,
+    problem: error && errorUpdatedAt > dataUpdatedAt ? messageOf(error) : null,
+    refreshNow() {
+      market.quoteBackOff.skipWait();
+      refetch();
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import {
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import { z } from 'zod';
+import { rangeSchema, trendSchema } from '../../contracts/chart';
+import { normalizeSymbol } from '../../contracts/symbol';
+import type { ChartTarget, StackRoutes } from './routes';
+
+/** Anyone can write a link, so only these parameters get in, and a bad one is left out. */
+const chartLinkSchema = z.object({
+  symbol: z
+    .string()
+    .transform(text => normalizeSymbol(text) ?? text.slice(0, 30)),
+  range: z.string().toUpperCase().pipe(rangeSchema).optional().catch(undefined),
+  trend: z.string().toLowerCase().pipe(trendSchema).optional().catch(undefined),
+  from: z.iso.date().optional().catch(undefined),
+  to: z.iso.date().optional().catch(undefined),
+});
+
+function pathOf({ symbol, range, trend, from, to }: ChartTarget): string {
+  const query = Object.entries({ range, trend, from, to })
+    .filter(([, value]) => value)
+    .map(pair => pair.join('='))
+    .join('&');
+  return `/chart/${encodeURIComponent(symbol)}${query && `?${query}`}`;
+}
+
+export const linking: LinkingOptions<StackRoutes> = {
+  prefixes: ['goldrung://'],
+  getStateFromPath(path) {
+    const route = getStateFromPath(path, {
+      screens: { Chart: 'chart/:symbol' },
+    })?.routes[0];
+    const params =
+      route?.name === 'Chart' && chartLinkSchema.safeParse(route.params).data;
+    return params
+      ? { routes: [{ name: 'Tabs' }, { name: 'Chart', params }] }
+      : undefined;
+  },
+  getPathFromState({ routes }) {
+    const chart = routes.filter(route => route.name === 'Chart').at(-1);
+    return chart ? pathOf(chart.params as ChartTarget) : '/';
+  },
+  config: { initialRouteName: 'Tabs', screens: {} },
+};

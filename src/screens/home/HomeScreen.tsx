@@ -1,0 +1,64 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
+import { LIMITS } from '../../../contracts/limits';
+import type { Listing } from '../../../contracts/market';
+import Page from '../../components/common/Page';
+import PillField from '../../components/common/PillField';
+import RecentSymbols from '../../components/home/RecentSymbols';
+import MarketBar from '../../components/quotes/MarketBar';
+import SearchResults from '../../components/quotes/SearchResults';
+import { useAppSelector } from '../../hooks/useStore';
+import type { TabProps } from '../../navigation/routes';
+import { layouts, space } from '../../theme';
+
+export default function HomeScreen({
+  navigation,
+}: TabProps<'Home'>): ReactElement {
+  const [text, setText] = useState('');
+  const field = useRef<TextInput>(null);
+  const recents = useAppSelector(state => state.recents);
+
+  function openChart({ symbol }: Listing): void {
+    Keyboard.dismiss();
+    navigation.navigate('Chart', { symbol });
+    setText('');
+  }
+
+  return (
+    <Page
+      header={
+        <View style={[layouts.row, styles.top]}>
+          <View style={layouts.fill}>
+            <PillField
+              ref={field}
+              label="Search symbol or company"
+              placeholder="Search a ticker"
+              autoCapitalize="characters"
+              maxLength={LIMITS.searchLength}
+              value={text}
+              onChangeText={setText}
+            />
+          </View>
+        </View>
+      }
+    >
+      <SearchResults text={text} onPick={openChart} />
+      <View style={[layouts.stack, text.trim() !== '' && styles.hidden]}>
+        <MarketBar alongWith={recents} />
+        <RecentSymbols
+          symbols={recents}
+          onSearch={() => field.current?.focus()}
+        />
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: {
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,35 @@
+import type { z } from 'zod';
+import { recentsSchema } from '../recentsSlice';
+import type { AppStore, RootState } from '../store';
+import type { DeviceRecords } from './DeviceRecords';
+
+/** Slices that belong to the device, whoever is signed in. Each is one record. */
+const SCHEMAS = {
+  recents: recentsSchema,
+} satisfies { [Name in keyof RootState]?: z.ZodType<RootState[Name]> };
+
+type SliceName = keyof typeof SCHEMAS;
+const NAMES = Object.keys(SCHEMAS) as SliceName[];
+
+export function loadDeviceSlices(
+  records: DeviceRecords,
+): Promise<Partial<RootState>> {
+  return records.read(NAMES, name => SCHEMAS[name as SliceName]);
+}
+
+export function keepDeviceSlicesSaved(
+  store: AppStore,
+  records: DeviceRecords,
+): void {
+  let saved = store.getState();
+  store.subscribe(() => {
+    const state = store.getState();
+    const changed = NAMES.filter(name => state[name] !== saved[name]);
+    saved = state;
+    if (changed.length > 0) {
+      records.write(
+        Object.fromEntries(changed.map(name => [name, state[name]])),
+      );
+    }
+  });
+}

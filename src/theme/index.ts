@@ -1,0 +1,4 @@
+export * from './colors';
+export * from './layouts';
+export * from './metrics';
+export * from './textStyles';

@@ -1,0 +1,2 @@
+/** What the button of a banner, toast or empty state says and does. */
+export type Action = { label: string; onPress: () => void };

@@ -1,0 +1,26 @@
+import { test as base, expect } from '@playwright/test';
+
+// Chromium logs every refused or dropped request, which many tests cause on purpose.
+const NETWORK_LOG = /^Failed to load resource/;
+
+/** Playwright's `test`, failing on any console error. Push patterns that a test expects. */
+export const test = base.extend<{ expectedErrors: RegExp[] }>({
+  expectedErrors: [
+    async ({ context }, provide) => {
+      const expected = [NETWORK_LOG];
+      const errors = [];
+      context.on(
+        'console',
+        message => message.type() === 'error' && errors.push(message.text()),
+      );
+      context.on('weberror', webError => errors.push(webError.error().stack));
+      await provide(expected);
+      expect(
+        errors.filter(text => !expected.some(pattern => pattern.test(text))),
+      ).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+export { expect };
