@@ -1,0 +1,33 @@
+import type { Bar } from '../../functions/src/market/bars/bar';
+import { DAY_MS, type Day } from '../../functions/src/market/clock/days';
+
+export type Instrument = {
+  symbol: string;
+  name: string;
+  /** As the vendor writes it, such as NMS for Nasdaq. */
+  exchange: string;
+  kind: 'EQUITY' | 'ETF' | 'INDEX' | 'FUTURE' | 'CURRENCY' | 'CRYPTOCURRENCY';
+  currency?: string;
+  sector?: string;
+};
+
+/** What the stand-in serves. Bars are oldest first, as they stood at `now`. */
+export type MarketSource = {
+  instruments: ReadonlyMap<string, Instrument>;
+  daily: (symbol: string, from: Day, now: number) => Bar[];
+  /** Extended hours included. May begin before `from`. */
+  intraday: (symbol: string, from: Day, now: number) => Bar[];
+  /** The last two regular sessions, which a quote describes. */
+  quoted: (symbol: string, now: number) => Bar[];
+};
+
+export function mergeIntoDay(day: Day, bars: Bar[]): Bar {
+  return {
+    time: day * DAY_MS,
+    open: bars[0].open,
+    high: Math.max(...bars.map(bar => bar.high)),
+    low: Math.min(...bars.map(bar => bar.low)),
+    close: bars[bars.length - 1].close,
+    volume: bars.reduce((total, bar) => total + bar.volume, 0),
+  };
+}

@@ -1,0 +1,146 @@
+import type { Bar } from '../../functions/src/market/bars/bar';
+import {
+  DAY_MS,
+  MINUTE_MS,
+  dayFromIso,
+  isoFromDay,
+  isoFromTime,
+} from '../../functions/src/market/clock/days';
+import { exchangeOf } from '../../functions/src/market/clock/exchanges';
+import {
+  localDayAt,
+  offsetAt,
+} from '../../functions/src/market/clock/localTime';
+import { sessionOfTrade } from '../../functions/src/market/clock/sessions';
+import { roundPrice, tickSize } from './sample/prices';
+import { seededRandom } from './sample/random';
+import type { Instrument, MarketSource } from './source';
+
+export type Row = Record<string, string | number | undefined>;
+
+const INTRADAY_HISTORY_DAYS = 58;
+
+/** Lower is better, and -1 is no match. */
+function matchRank({ symbol, name }: Instrument, query: string): number {
+  const words = name.toUpperCase();
+  return [
+    symbol === query,
+    symbol.startsWith(query) || symbol.startsWith(`^${query}`),
+    words.startsWith(query),
+    words.includes(` ${query}`),
+  ].indexOf(true);
+}
+
+export function searchRows(
+  source: MarketSource,
+  parameters: URLSearchParams,
+): Row[] {
+  const query = parameters.get('query')?.toUpperCase() ?? '';
+  return Array.from(source.instruments.values(), instrument => ({
+    instrument,
+    rank: matchRank(instrument, query),
+  }))
+    .filter(({ rank }) => rank >= 0)
+    .sort((a, b) => a.rank - b.rank)
+    .slice(0, Number(parameters.get('limit') ?? 30))
+    .map(({ instrument: { symbol, name, exchange, kind } }) => ({
+      symbol,
+      name,
+      exchange,
+      asset_type: kind,
+    }));
+}
+
+export function profileRow(instrument: Instrument): Row {
+  const { symbol, name, exchange, kind, currency, sector } = instrument;
+  return {
+    symbol,
+    name,
+    stock_exchange: exchange,
+    issue_type: kind,
+    currency,
+    sector,
+  };
+}
+
+/** Undated, blind to extended hours, and with a price for stocks alone. */
+export function quoteRows(
+  source: MarketSource,
+  { symbol, name, exchange, kind, currency }: Instrument,
+  now: number,
+): Row[] {
+  const sessions = source.quoted(symbol, now);
+  const latest = sessions.at(-1);
+  if (!latest) {
+    return [];
+  }
+  const { open, high, low, close, volume } = latest;
+  const { uniform } = seededRandom(symbol, volume);
+  const upTo = (most: number): number => 1 + Math.floor(uniform() * most);
+  const halfSpread = tickSize(close) * upTo(1 + close / 150);
+  const book = {
+    bid: roundPrice(close - halfSpread),
+    ask: roundPrice(close + halfSpread),
+    bid_size: upTo(12),
+    ask_size: upTo(12),
+  };
+  return [
+    {
+      symbol,
+      name,
+      exchange,
+      asset_type: kind,
+      currency,
+      last_price: kind === 'EQUITY' ? close : undefined,
+      prev_close: sessions.at(-2)?.close,
+      open,
+      high,
+      low,
+      volume,
+      ...(kind === 'INDEX' ? { bid: 0, ask: 0 } : book),
+    },
+  ];
+}
+
+function barRow(date: string, { open, high, low, close, volume }: Bar): Row {
+  return { date, open, high, low, close, volume };
+}
+
+export function barRows(
+  source: MarketSource,
+  symbol: string,
+  parameters: URLSearchParams,
+  now: number,
+): Row[] {
+  const today = Math.floor(now / DAY_MS);
+  const start = dayFromIso(
+    parameters.get('start_date') ?? isoFromDay(today - 365),
+  );
+  const askedEnd = dayFromIso(parameters.get('end_date') ?? isoFromDay(today));
+  // OpenBB ignores an end that is not after the start.
+  const end = askedEnd > start ? askedEnd : Infinity;
+  if (parameters.get('interval') !== '5m') {
+    return source
+      .daily(symbol, start, now)
+      .filter(bar => bar.time <= end * DAY_MS)
+      .map(bar => barRow(isoFromDay(bar.time / DAY_MS), bar));
+  }
+  const exchange = exchangeOf(symbol);
+  const first = Math.max(start, today - INTRADAY_HISTORY_DAYS);
+  const wantsExtended = parameters.get('extended_hours') === 'true';
+  return source
+    .intraday(symbol, first, now)
+    .filter(({ time }) => {
+      const day = localDayAt(exchange.zone, time);
+      return (
+        day >= first &&
+        day <= end &&
+        (wantsExtended || sessionOfTrade(exchange, time) === 'regular')
+      );
+    })
+    .map(bar => {
+      const wallClock =
+        bar.time + offsetAt(exchange.zone, bar.time) * MINUTE_MS;
+      return barRow(isoFromTime(wallClock).slice(0, 19), bar);
+    });
+}

@@ -1,0 +1,65 @@
+import type { Express } from 'express';
+import {
+  barsEndpoint,
+  exactSearchEndpoint,
+  quotesEndpoint,
+  searchEndpoint,
+} from '../../../contracts/market';
+import type { IdentifyCaller } from '../http/caller';
+import { createRateLimit } from '../http/rateLimit';
+import { route, serveRoutes, type Route } from '../http/serveRoutes';
+import { createHistory } from './bars/history';
+import { createDirectory } from './directory';
+import { createQuoteBoard } from './quotes/quoteBoard';
+import { notConfigured, timedOut } from './refusals';
+import { createOpenBb } from './upstream/openBb';
+import type { UpstreamSettings } from './upstream/settings';
+
+/** The app gives up after 15 s, and should hear why before it does. */
+const TIMEOUT_MS = 11_000;
+
+export type MarketOptions = {
+  upstream: UpstreamSettings;
+  now: () => number;
+  identify: IdentifyCaller;
+  /** For each caller's address. */
+  requestsPerMinute: number;
+  timeoutMs?: number;
+};
+
+/** An answer may need several calls. Late ones still fill the caches for a retry. */
+function withDeadline<Value>(work: Promise<Value>, ms: number): Promise<Value> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(timedOut()), ms);
+    work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+export function createMarketApp(options: MarketOptions): Express {
+  const { now, timeoutMs = TIMEOUT_MS } = options;
+  const upstream = createOpenBb(options.upstream, now, timeoutMs);
+  const directory = createDirectory(upstream, now);
+  const quotesFor = createQuoteBoard(upstream, now);
+  const spend = createRateLimit(options.requestsPerMinute);
+
+  const guarded = ({ endpoint, answer }: Route): Route => ({
+    endpoint,
+    async answer(input, caller) {
+      await spend(caller.address);
+      if (!options.upstream.url) {
+        throw notConfigured();
+      }
+      return withDeadline(answer(input, caller), timeoutMs);
+    },
+  });
+
+  const routes = [
+    route(searchEndpoint, async ({ q }) => ({
+      results: await directory.search(q),
+    })),
+    route(exactSearchEndpoint, ({ symbols }) => directory.searchExact(symbols)),
+    route(quotesEndpoint, ({ symbols }) => quotesFor(symbols)),
+    route(barsEndpoint, createHistory(upstream, now)),
+  ];
+  return serveRoutes(routes.map(guarded), options.identify);
+}

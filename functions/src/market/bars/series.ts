@@ -1,0 +1,84 @@
+import type {
+  BarColumns,
+  BarsReply,
+  BarsRequest,
+  Interval,
+} from '../../../../contracts/market';
+import { DAY_MS, dayFromIso, isoFromTime, type Day } from '../clock/days';
+import { exchangeOf, type Exchange } from '../clock/exchanges';
+import { localDayAt, offsetAt } from '../clock/localTime';
+import { sessionOfTrade, settledUntil } from '../clock/sessions';
+import type { Bar } from './bar';
+import { findStrayPrints } from './strayPrints';
+
+function toColumns(bars: Bar[]): BarColumns {
+  return {
+    time: bars.map(bar => bar.time),
+    open: bars.map(bar => bar.open),
+    high: bars.map(bar => bar.high),
+    low: bars.map(bar => bar.low),
+    close: bars.map(bar => bar.close),
+    volume: bars.map(bar => bar.volume),
+  };
+}
+
+function intradayParts(
+  bars: Bar[],
+  exchange: Exchange,
+): Pick<BarsReply, 'bars' | 'strayTimes'> {
+  const strays = new Set(
+    findStrayPrints(bars, time => sessionOfTrade(exchange, time)),
+  );
+  const columns = toColumns(bars.filter(bar => !strays.has(bar)));
+  return {
+    bars: {
+      ...columns,
+      session: columns.time.map(time => sessionOfTrade(exchange, time)),
+      utcOffset: columns.time.map(time => offsetAt(exchange.zone, time)),
+    },
+    strayTimes: Array.from(strays, bar => bar.time),
+  };
+}
+
+export function buildSeries(
+  symbol: string,
+  interval: Interval,
+  bars: Bar[],
+  fetchedAt: number,
+): BarsReply {
+  const exchange = exchangeOf(symbol);
+  return {
+    symbol,
+    interval,
+    ...(interval === '5m'
+      ? intradayParts(bars, exchange)
+      : { bars: toColumns(bars), strayTimes: [] }),
+    utcOffset: offsetAt(exchange.zone, fetchedAt),
+    settledUntil: isoFromTime(settledUntil(exchange, fetchedAt)),
+    fetchedAt: isoFromTime(fetchedAt),
+  };
+}
+
+export function cropSeries(
+  series: BarsReply,
+  { symbol, interval, from, to }: BarsRequest,
+): BarsReply {
+  const { zone } = exchangeOf(symbol);
+  const dayOf = (time: number): Day =>
+    interval === '1d' ? time / DAY_MS : localDayAt(zone, time);
+  const firstDay = from ? dayFromIso(from) : -Infinity;
+  const lastDay = to ? dayFromIso(to) : Infinity;
+  const isWanted = (time: number): boolean =>
+    dayOf(time) >= firstDay && dayOf(time) <= lastDay;
+  const start = series.bars.time.findIndex(isWanted);
+  const end = series.bars.time.findLastIndex(isWanted) + 1;
+  const columns = Object.entries(series.bars).map(([name, values]) => [
+    name,
+    values.slice(start, end),
+  ]);
+  return {
+    ...series,
+    bars: Object.fromEntries(columns),
+    strayTimes: series.strayTimes.filter(isWanted),
+  };
+}

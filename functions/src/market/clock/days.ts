@@ -1,0 +1,32 @@
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** A calendar date, counted in days from 1970-01-01. */
+export type Day = number;
+
+export const SUNDAY = 0;
+export const MONDAY = 1;
+export const THURSDAY = 4;
+export const FRIDAY = 5;
+export const SATURDAY = 6;
+
+export function dayFromIso(date: string): Day {
+  return Date.parse(date) / DAY_MS;
+}
+
+export function isoFromDay(day: Day): string {
+  return isoFromTime(day * DAY_MS).slice(0, 10);
+}
+
+export function isoFromTime(time: number): string {
+  return new Date(time).toISOString();
+}
+
+export function weekdayOf(day: Day): number {
+  return new Date(day * DAY_MS).getUTCDay();
+}
+
+export function isWeekend(day: Day): boolean {
+  return [SATURDAY, SUNDAY].includes(weekdayOf(day));
+}

@@ -1,0 +1,39 @@
+import dayjs from 'dayjs';
+import timezone from 'dayjs/plugin/timezone';
+import utc from 'dayjs/plugin/utc';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type Day } from './days';
+
+dayjs.extend(utc);
+dayjs.extend(timezone);
+
+const offsetsByZone: Record<string, Record<Day, number>> = {};
+
+/**
+ * Minutes ahead of UTC. One slow look-up serves a whole day, because clocks
+ * change early on a Sunday, when no exchange is trading.
+ */
+function offsetOn(zone: string, day: Day): number {
+  const offsets = (offsetsByZone[zone] ??= {});
+  offsets[day] ??= dayjs(day * DAY_MS + 12 * HOUR_MS)
+    .tz(zone)
+    .utcOffset();
+  return offsets[day];
+}
+
+export function localDayAt(zone: string, time: number): Day {
+  const offset = offsetOn(zone, Math.floor(time / DAY_MS));
+  return Math.floor((time + offset * MINUTE_MS) / DAY_MS);
+}
+
+export function offsetAt(zone: string, time: number): number {
+  return offsetOn(zone, localDayAt(zone, time));
+}
+
+/** `wallClock` is a local date and time, read as if it were UTC. */
+export function timeFromWallClock(zone: string, wallClock: number): number {
+  return wallClock - offsetOn(zone, Math.floor(wallClock / DAY_MS)) * MINUTE_MS;
+}
+
+export function timeOn(zone: string, day: Day, minutes: number): number {
+  return timeFromWallClock(zone, day * DAY_MS + minutes * MINUTE_MS);
+}

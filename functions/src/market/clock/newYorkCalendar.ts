@@ -1,0 +1,85 @@
+import {
+  DAY_MS,
+  MONDAY,
+  SATURDAY,
+  SUNDAY,
+  THURSDAY,
+  dayFromIso,
+  isWeekend,
+  weekdayOf,
+  type Day,
+} from './days';
+
+export type DayKind = 'full' | 'half' | 'closed';
+
+/** No rule foresees these. Add each new one here. */
+const ONE_OFF_CLOSURES = [
+  '2001-09-11',
+  '2001-09-12',
+  '2001-09-13',
+  '2001-09-14',
+  '2004-06-11',
+  '2007-01-02',
+  '2012-10-29',
+  '2012-10-30',
+  '2018-12-05',
+  '2025-01-09',
+].map(dayFromIso);
+
+function onOrAfter(weekday: number, day: Day): Day {
+  return day + ((weekday - weekdayOf(day) + 7) % 7);
+}
+
+function observed(day: Day): Day {
+  const weekday = weekdayOf(day);
+  return day + Number(weekday === SUNDAY) - Number(weekday === SATURDAY);
+}
+
+/** The Gregorian calendar's Easter full moon, as a date in March that may pass 31. */
+function paschalMoon(year: number): number {
+  const century = Math.floor(year / 100);
+  const cycle = year % 19;
+  const shift =
+    Math.floor((3 * century + 3) / 4) - Math.floor((8 * century + 13) / 25);
+  const age = (19 * cycle + 15 + shift) % 30;
+  return 21 + age - Math.floor((age + Math.floor(cycle / 11)) / 29);
+}
+
+function specialDaysOf(year: number): Map<Day, DayKind> {
+  const date = (month: number, dayOfMonth: number): Day =>
+    Date.UTC(year, month - 1, dayOfMonth) / DAY_MS;
+  const easter = onOrAfter(SUNDAY, date(3, paschalMoon(year) + 1));
+  const thanksgiving = onOrAfter(THURSDAY, date(11, 22));
+  const holidays = {
+    // On a Saturday it closes nothing: the Friday belongs to the old year.
+    newYear: Math.max(observed(date(1, 1)), date(1, 1)),
+    ...(year >= 1998 && { kingDay: onOrAfter(MONDAY, date(1, 15)) }),
+    washingtonsBirthday: onOrAfter(MONDAY, date(2, 15)),
+    goodFriday: easter - 2,
+    memorialDay: onOrAfter(MONDAY, date(5, 25)),
+    ...(year >= 2022 && { juneteenth: observed(date(6, 19)) }),
+    independenceDay: observed(date(7, 4)),
+    laborDay: onOrAfter(MONDAY, date(9, 1)),
+    thanksgiving,
+    christmas: observed(date(12, 25)),
+  };
+  const days = new Map<Day, DayKind>();
+  for (const day of [date(7, 3), thanksgiving + 1, date(12, 24)]) {
+    days.set(day, 'half');
+  }
+  for (const day of [...Object.values(holidays), ...ONE_OFF_CLOSURES]) {
+    days.set(day, 'closed');
+  }
+  return days;
+}
+
+const specialDaysByYear: Record<number, Map<Day, DayKind>> = {};
+
+export function newYorkDayKind(day: Day): DayKind {
+  if (isWeekend(day)) {
+    return 'closed';
+  }
+  const year = new Date(day * DAY_MS).getUTCFullYear();
+  specialDaysByYear[year] ??= specialDaysOf(year);
+  return specialDaysByYear[year].get(day) ?? 'full';
+}

@@ -1,0 +1,106 @@
+import type { Quote, Session } from '../../../../contracts/market';
+import { MINUTE_MS, isoFromDay, isoFromTime, type Day } from '../clock/days';
+import { offsetAt, timeOn } from '../clock/localTime';
+import { latestSession, sessionAt, sessionOfTrade } from '../clock/sessions';
+import { readTime, type QuoteRow } from '../upstream/rows';
+import {
+  sessionFigures,
+  type Evidence,
+  type SessionFigures,
+} from './sessionFigures';
+
+/** With no trade this long after the open, even on a late feed, it is a holiday. */
+const HOLIDAY_AFTER_MS = 30 * MINUTE_MS;
+
+/** A price this far outside the bid and ask shows that they are left-overs. */
+const BOOK_TOLERANCE = 0.01;
+
+function withoutRoundingError(value: number): number {
+  return Number(value.toFixed(10));
+}
+
+function lastTrade(
+  { exchange, row, intraday }: Evidence,
+  { day, isOpen }: SessionFigures,
+  regularPrice: number,
+): Pick<Quote, 'price' | 'priceSession' | 'tradedAt'> {
+  const newest = intraday.at(-1);
+  const hours = exchange.hoursOn(day);
+  const closesAt = hours && timeOn(exchange.zone, day, hours.regular[1]);
+  if (newest && closesAt && newest.time >= closesAt) {
+    const priceSession = sessionOfTrade(exchange, newest.time);
+    if (priceSession !== 'regular') {
+      const tradedAt = isoFromTime(newest.time);
+      return { price: newest.close, priceSession, tradedAt };
+    }
+  }
+  const stamp = row.last_timestamp
+    ? readTime(row.last_timestamp, exchange.zone)
+    : newest?.time;
+  const time = isOpen ? stamp : closesAt;
+  return {
+    price: regularPrice,
+    priceSession: 'regular',
+    tradedAt: time ? isoFromTime(time) : null,
+  };
+}
+
+function book(
+  row: QuoteRow,
+  price: number,
+): Pick<Quote, 'bid' | 'ask' | 'bidSize' | 'askSize'> {
+  const gap = Math.max((row.bid ?? price) - price, price - (row.ask ?? price));
+  const isStale = gap > Math.abs(price) * BOOK_TOLERANCE;
+  const bid = isStale ? null : row.bid;
+  const ask = isStale ? null : row.ask;
+  return {
+    bid,
+    ask,
+    bidSize: bid && row.bid_size,
+    askSize: ask && row.ask_size,
+  };
+}
+
+function sessionLabel({ exchange, time }: Evidence, tradedOn: Day): Session {
+  const { day, opensAt } = latestSession(exchange, time);
+  const isHoliday =
+    !exchange.knowsHolidays &&
+    tradedOn < day &&
+    time - opensAt >= HOLIDAY_AFTER_MS;
+  return isHoliday ? 'closed' : sessionAt(exchange, time);
+}
+
+/** Null when the evidence gives no price, or no date for it. */
+export function assembleQuote(evidence: Evidence): Quote | null {
+  const { time, exchange, row } = evidence;
+  const figures = sessionFigures(evidence);
+  if (!figures?.last) {
+    return null;
+  }
+  const { last, previousClose, high, low } = figures;
+  const trade = lastTrade(evidence, figures, last);
+  return {
+    symbol: row.symbol,
+    name: row.name,
+    currency: row.currency,
+    ...trade,
+    tradingDate: isoFromDay(figures.day),
+    regularClose: figures.isOpen ? null : last,
+    change: previousClose && withoutRoundingError(last - previousClose),
+    changePct:
+      previousClose &&
+      withoutRoundingError(
+        (100 * (last - previousClose)) / Math.abs(previousClose),
+      ),
+    open: figures.open,
+    // A price from a bar can be a moment newer than the row's range.
+    high: high && Math.max(high, last),
+    low: low && Math.min(low, last),
+    close: previousClose,
+    volume: figures.volume,
+    ...book(row, trade.price),
+    session: sessionLabel(evidence, figures.day),
+    utcOffset: offsetAt(exchange.zone, time),
+    fetchedAt: isoFromTime(time),
+  };
+}

@@ -1,0 +1,71 @@
+import type { Quote, QuotesReply } from '../../../../contracts/market';
+import { MINUTE_MS } from '../clock/days';
+import { exchangeOf } from '../clock/exchanges';
+import { quietUntil } from '../clock/sessions';
+import { createSharedCache } from '../sharedCache';
+import { readSymbolBatch } from '../symbolBatch';
+import type { Upstream } from '../upstream/openBb';
+import { assembleQuote } from './assembleQuote';
+import { createEvidenceGatherer } from './gatherEvidence';
+
+/** Just under the app's fastest refresh, so that each one brings a new price. */
+const FRESH_MS = 4_600;
+const FRESH_WHILE_CLOSED_MS = 30_000;
+/** How old a cached quote may be and still stand in for a missing one. */
+const STAND_BY_MS = MINUTE_MS;
+
+function freshUntil(symbol: string, time: number): number {
+  const quietEnd = quietUntil(exchangeOf(symbol), time);
+  return Math.max(
+    time + FRESH_MS,
+    Math.min(quietEnd, time + FRESH_WHILE_CLOSED_MS),
+  );
+}
+
+/** When 5-minute bars come back empty, the close must not displace a later trade. */
+function losesExtendedPrice(quote: Quote, previous: Quote | null): boolean {
+  return (
+    previous?.tradingDate === quote.tradingDate &&
+    previous.priceSession !== 'regular' &&
+    quote.priceSession === 'regular' &&
+    quote.session !== 'regular'
+  );
+}
+
+export function createQuoteBoard(
+  upstream: Upstream,
+  now: () => number,
+): (texts: string[]) => Promise<QuotesReply> {
+  const gatherEvidence = createEvidenceGatherer(upstream, now);
+  const cache = createSharedCache<Quote | null>({ now, megabytes: 16 });
+
+  return async texts => {
+    const { symbols, malformed } = readSymbolBatch(texts);
+    const time = now();
+    const entries = await cache.getMany(symbols, missing => {
+      const evidenceOf = gatherEvidence(missing, time);
+      return async (symbol, previous = null) => {
+        const evidence = await evidenceOf(symbol);
+        const quote = evidence && assembleQuote(evidence);
+        return quote && !losesExtendedPrice(quote, previous)
+          ? { value: quote, freshUntil: freshUntil(symbol, time) }
+          : { value: previous, freshUntil: time + FRESH_MS };
+      };
+    });
+
+    const failure = entries.find(entry => entry.failure)?.failure;
+    if (failure && entries.every(entry => entry.failure || !entry.value)) {
+      throw failure;
+    }
+    const quotes = entries.map(({ value }) =>
+      value && time - Date.parse(value.fetchedAt) <= STAND_BY_MS ? value : null,
+    );
+    return {
+      quotes: quotes.filter(quote => quote !== null),
+      unavailable: [
+        ...symbols.filter((_, index) => !quotes[index]),
+        ...malformed,
+      ],
+    };
+  };
+}

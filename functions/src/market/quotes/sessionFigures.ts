@@ -1,0 +1,98 @@
+import type { Bar } from '../bars/bar';
+import { DAY_MS, type Day } from '../clock/days';
+import type { Exchange } from '../clock/exchanges';
+import { latestSession, sessionOfTrade, tradingDayAt } from '../clock/sessions';
+import type { QuoteRow } from '../upstream/rows';
+
+/** All that the upstream said of one symbol at `time`. */
+export type Evidence = {
+  time: number;
+  exchange: Exchange;
+  row: QuoteRow;
+  /** The last few daily bars. */
+  days: Bar[];
+  /** The latest 5-minute bars, unfiltered, where the row lacks the last trade. */
+  intraday: Bar[];
+};
+
+export type SessionFigures = {
+  day: Day;
+  isOpen: boolean;
+  /** The session's latest price, which is its close once it is over. */
+  last: number | null;
+  previousClose: number | null;
+  open: number | null;
+  high: number | null;
+  low: number | null;
+  volume: number | null;
+};
+
+function hasRangeOf(row: QuoteRow, bar: Bar): boolean {
+  return row.open === bar.open && row.high === bar.high && row.low === bar.low;
+}
+
+/** Just after the open, the bars can show the new day before the row does. */
+function lagsBehind(row: QuoteRow, before?: Bar, today?: Bar): boolean {
+  return (
+    before !== undefined &&
+    hasRangeOf(row, before) &&
+    row.prev_close !== before.close &&
+    !(today && hasRangeOf(row, today))
+  );
+}
+
+function fromDailyBars(days: Bar[]): SessionFigures {
+  const { time, open, high, low, close, volume } = days[days.length - 1];
+  return {
+    day: time / DAY_MS,
+    isOpen: false,
+    last: close,
+    previousClose: days.at(-2)?.close ?? null,
+    open,
+    high,
+    low,
+    volume: volume || null,
+  };
+}
+
+/**
+ * The last regular session in which the symbol traded. The row carries no date,
+ * and the clock knows nothing of halts or foreign holidays, so bars decide
+ * which that was. The row is believed on that day only: overnight the vendor
+ * rolls its fields over one by one.
+ */
+export function sessionFigures(evidence: Evidence): SessionFigures | null {
+  const { time, exchange, row, days, intraday } = evidence;
+  const trade = intraday.findLast(
+    bar => sessionOfTrade(exchange, bar.time) === 'regular',
+  );
+  const tradeDay = trade ? latestSession(exchange, trade.time).day : -Infinity;
+  const day = Math.max(tradeDay, ...days.map(bar => bar.time / DAY_MS));
+  if (day === -Infinity) {
+    return null;
+  }
+  const earlier = days.filter(bar => bar.time < day * DAY_MS);
+  const daily = days.at(earlier.length);
+  const isToday = day === tradingDayAt(exchange, time);
+  if (daily && !isToday) {
+    return fromDailyBars(days);
+  }
+  if (lagsBehind(row, earlier.at(-1), daily)) {
+    return fromDailyBars(earlier);
+  }
+  const isOpen = isToday && time < latestSession(exchange, time).closesAt;
+  const closeBefore = earlier.at(-1)?.close ?? null;
+  // The closing auction is in the daily bar, but not in the last 5-minute one.
+  const officialClose = isOpen ? undefined : daily?.close;
+  const lastTrade = tradeDay === day ? trade?.close : undefined;
+  return {
+    day,
+    isOpen,
+    last: row.last_price ?? officialClose ?? lastTrade ?? null,
+    previousClose: isToday ? (row.prev_close ?? closeBefore) : closeBefore,
+    open: row.open,
+    high: row.high,
+    low: row.low,
+    volume: row.volume,
+  };
+}

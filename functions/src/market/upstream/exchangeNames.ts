@@ -1,0 +1,56 @@
+const CODES_BY_NAME = {
+  Nasdaq: ['NMS', 'NGM', 'NCM', 'NAS', 'NIM', 'NASDAQ'],
+  NYSE: ['NYQ', 'NYS'],
+  'NYSE Arca': ['PCX'],
+  'NYSE American': ['ASE'],
+  'Cboe BZX': ['BTS'],
+  Cboe: ['CBO', 'CXI', 'CGI', 'WCB'],
+  OTC: ['PNK', 'OQB', 'OQX', 'OEM', 'OID'],
+  'S&P': ['SNP'],
+  'Dow Jones': ['DJI'],
+  NYMEX: ['NYM'],
+  COMEX: ['CMX'],
+  CBOT: ['CBT'],
+  'ICE Futures': ['NYB'],
+  Currency: ['CCY'],
+  Crypto: ['CCC'],
+  Toronto: ['TOR'],
+  'TSX Venture': ['VAN'],
+  London: ['LSE'],
+  FTSE: ['FGI'],
+  Xetra: ['GER'],
+  Frankfurt: ['FRA'],
+  Paris: ['PAR'],
+  Amsterdam: ['AMS'],
+  Brussels: ['BRU'],
+  Milan: ['MIL'],
+  Madrid: ['MCE'],
+  'SIX Swiss': ['EBS'],
+  Stockholm: ['STO'],
+  Oslo: ['OSL'],
+  Copenhagen: ['CPH'],
+  Helsinki: ['HEL'],
+  Tokyo: ['JPX'],
+  Osaka: ['OSA'],
+  'Hong Kong': ['HKG'],
+  Shanghai: ['SHH'],
+  Shenzhen: ['SHZ'],
+  Korea: ['KSC'],
+  Taiwan: ['TAI'],
+  Singapore: ['SES'],
+  Bombay: ['BSE'],
+  NSE: ['NSI'],
+  NZX: ['NZE'],
+  'São Paulo': ['SAO'],
+  Mexico: ['MEX'],
+};
+
+const NAMES_BY_CODE = new Map(
+  Object.entries(CODES_BY_NAME).flatMap(([name, codes]) =>
+    codes.map(code => [code, name] as const),
+  ),
+);
+
+export function exchangeName(vendorCode: string): string {
+  return NAMES_BY_CODE.get(vendorCode) ?? vendorCode;
+}

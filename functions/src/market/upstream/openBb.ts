@@ -1,0 +1,134 @@
+import type { z } from 'zod';
+import type { Interval, Listing } from '../../../../contracts/market';
+import type { Bar } from '../bars/bar';
+import { DAY_MS, isoFromDay, type Day } from '../clock/days';
+import { exchangeOf } from '../clock/exchanges';
+import { throttled, upstreamFault } from '../refusals';
+import {
+  profileRowSchema,
+  quoteRowSchema,
+  readBars,
+  readRows,
+  searchRowSchema,
+  type BarRow,
+  type QuoteRow,
+} from './rows';
+import {
+  DEFAULT_ROUTES,
+  type RouteName,
+  type UpstreamSettings,
+} from './settings';
+import { createTransport, mentionsThrottling, type Reply } from './transport';
+
+export const SEARCH_RESULTS = 30;
+
+/** OpenBB downloads a call's symbols one after another, so calls are kept small. */
+const SYMBOLS_PER_BARS_CALL = 10;
+
+/** Reads one symbol's part of a batch, and rejects if that part failed. */
+export type BySymbol<Value> = (symbol: string) => Promise<Value>;
+
+export type Upstream = {
+  search: (query: string) => Promise<Listing[]>;
+  /** Null means that there is no such symbol. No other route can be sure of it. */
+  profiles: (symbols: string[]) => BySymbol<Listing | null>;
+  quotes: (symbols: string[]) => BySymbol<QuoteRow | null>;
+  /** Up to the present. Throttling looks the same as having no bars. */
+  bars: (symbols: string[], interval: Interval, from: Day) => BySymbol<Bar[]>;
+};
+
+export function createOpenBb(
+  { url, login, routes = DEFAULT_ROUTES }: UpstreamSettings,
+  now: () => number,
+  timeoutMs: number,
+): Upstream {
+  const send = createTransport({ login, timeoutMs, now });
+  const root = url.trim().replace(/(\/api\/v1)?\/*$/, '');
+  const searchesByPattern = /provider=(cboe|nasdaq)\b/.test(routes.search);
+
+  function call(
+    route: RouteName,
+    parameters: Record<string, string>,
+  ): Promise<Reply> {
+    const address = new URL(`${root}/api/v1${routes[route]}`);
+    for (const [name, value] of Object.entries(parameters)) {
+      address.searchParams.set(name, value);
+    }
+    return send(address);
+  }
+
+  /** A symbol that failed is left out of a 200, with only a warning to say why. */
+  function callBatch<Row extends { symbol: string }>(
+    route: RouteName,
+    schema: z.ZodType<Row>,
+    symbols: string[],
+  ): BySymbol<{ row: Row | null; hasFailed: boolean }> {
+    const batch = call(route, { symbol: symbols.join(',') }).then(reply => ({
+      rows: new Map(readRows(schema, reply.rows).map(row => [row.symbol, row])),
+      warnings: reply.warnings.join(' '),
+    }));
+    return async symbol => {
+      const { rows, warnings } = await batch;
+      const row = rows.get(symbol) ?? null;
+      if (!row && mentionsThrottling(warnings)) {
+        throw throttled();
+      }
+      const hasFailed = !row && warnings.split(/[\s:']/).includes(symbol);
+      return { row, hasFailed };
+    };
+  }
+
+  return {
+    async search(query) {
+      const { rows } = await call('search', {
+        query: searchesByPattern
+          ? query.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
+          : query,
+        limit: String(SEARCH_RESULTS),
+      });
+      return readRows(searchRowSchema, rows);
+    },
+
+    profiles(symbols) {
+      const read = callBatch('profile', profileRowSchema, symbols);
+      return async symbol => {
+        const { row, hasFailed } = await read(symbol);
+        if (hasFailed) {
+          throw upstreamFault();
+        }
+        return row;
+      };
+    },
+
+    quotes(symbols) {
+      const read = callBatch('quote', quoteRowSchema, symbols);
+      return async symbol => (await read(symbol)).row;
+    },
+
+    bars(symbols, interval, from) {
+      const replies: Record<number, Promise<Reply>> = {};
+      return async symbol => {
+        const position = symbols.indexOf(symbol);
+        const first = position - (position % SYMBOLS_PER_BARS_CALL);
+        const group = symbols.slice(first, first + SYMBOLS_PER_BARS_CALL);
+        replies[first] ??= call('bars', {
+          symbol: group.join(','),
+          interval,
+          start_date: isoFromDay(from),
+          // The default is the server's own date, when Sydney is a day ahead.
+          end_date: isoFromDay(Math.floor(now() / DAY_MS) + 2),
+          extended_hours: String(interval === '5m'),
+          adjustment: 'splits_only',
+          include_actions: 'false',
+        });
+        const rows = (await replies[first]).rows as BarRow[];
+        return readBars(
+          // Rows name their symbol only when several were asked for.
+          group.length > 1 ? rows.filter(row => row?.symbol === symbol) : rows,
+          interval,
+          exchangeOf(symbol).zone,
+        );
+      };
+    },
+  };
+}

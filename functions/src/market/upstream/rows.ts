@@ -1,0 +1,142 @@
+import { z } from 'zod';
+import type { Interval, Listing } from '../../../../contracts/market';
+import {
+  exchangeSuffixOf,
+  normalizeSymbol,
+} from '../../../../contracts/symbol';
+import type { Bar } from '../bars/bar';
+import { DAY_MS } from '../clock/days';
+import { localDayAt, timeFromWallClock } from '../clock/localTime';
+import { exchangeName } from './exchangeNames';
+
+/**
+ * The vendor keeps prices in 32 bits, so 126.89 arrives as 126.88999938964844.
+ * A number that needs all 64 bits never went through that, and is left alone.
+ */
+function withoutFloatNoise(value: number): number {
+  if (Math.fround(value) === value) {
+    for (let scale = 100; scale <= 1e15; scale *= 10) {
+      const short = Math.round(value * scale) / scale;
+      if (Math.fround(short) === value) {
+        return short;
+      }
+    }
+  }
+  return value;
+}
+
+/** Null for a listing on an exchange that has no clock here, such as AAPL.BA. */
+function readSymbol(vendorSymbol: string): string | null {
+  const hasSuffix = /\.[A-Z]{2,}$/.test(vendorSymbol);
+  return hasSuffix && !exchangeSuffixOf(vendorSymbol)
+    ? null
+    : normalizeSymbol(vendorSymbol);
+}
+
+/** The vendor writes a figure that it lacks as null, as 0 or not at all. */
+function readFigure(value: unknown): number | null {
+  return Number.isFinite(value) && value !== 0 ? (value as number) : null;
+}
+
+function readPrice(value: unknown): number | null {
+  const figure = readFigure(value);
+  return figure === null ? null : withoutFloatNoise(figure);
+}
+
+const symbol = z.string().transform(readSymbol).pipe(z.string());
+const text = z.string().trim().min(1).nullable().catch(null);
+const count = z.unknown().optional().transform(readFigure);
+const price = z.unknown().optional().transform(readPrice);
+
+export const quoteRowSchema = z.object({
+  symbol,
+  name: text,
+  currency: text,
+  last_price: price,
+  last_timestamp: text,
+  prev_close: price,
+  open: price,
+  high: price,
+  low: price,
+  volume: count,
+  bid: price,
+  ask: price,
+  bid_size: count,
+  ask_size: count,
+});
+export type QuoteRow = z.output<typeof quoteRowSchema>;
+
+export const searchRowSchema = z
+  .object({ symbol, name: text, exchange: text })
+  .transform((row): Listing => ({
+    symbol: row.symbol,
+    name: row.name ?? row.symbol,
+    exchange: exchangeName(row.exchange ?? ''),
+  }));
+
+export const profileRowSchema = z
+  .object({ symbol, name: text, stock_exchange: text, sector: text })
+  .transform((row): Listing => ({
+    symbol: row.symbol,
+    name: row.name ?? row.symbol,
+    exchange: exchangeName(row.stock_exchange ?? ''),
+    sector: row.sector,
+  }));
+
+/** One unreadable row does not spoil the others. */
+export function readRows<Row>(schema: z.ZodType<Row>, rows: unknown[]): Row[] {
+  return rows.flatMap(row => schema.safeParse(row).data ?? []);
+}
+
+const OFFSET = /(Z|[+-]\d\d:?\d\d)$/;
+
+/** A time with no offset is on the exchange's wall clock. NaN if unreadable. */
+export function readTime(stamp: string, zone: string): number {
+  if (OFFSET.test(stamp)) {
+    return Date.parse(stamp);
+  }
+  const wallClock = Date.parse(`${stamp}Z`);
+  return wallClock && timeFromWallClock(zone, wallClock);
+}
+
+function readBarTime(stamp: string, interval: Interval, zone: string): number {
+  if (interval === '5m') {
+    return readTime(stamp, zone);
+  }
+  // Midnight in any zone stands for its date. Other times are true instants.
+  if (!OFFSET.test(stamp) || stamp.startsWith('00:00:00', 11)) {
+    return Date.parse(stamp.slice(0, 10));
+  }
+  const time = Date.parse(stamp);
+  return time && localDayAt(zone, time) * DAY_MS;
+}
+
+/** Read without a schema, which takes several times as long over a whole history. */
+export type BarRow = Record<string, unknown> | null;
+
+function readBar(row: BarRow, interval: Interval, zone: string): Bar | null {
+  const bar = {
+    time: readBarTime(String(row?.date), interval, zone),
+    open: readPrice(row?.open) ?? NaN,
+    high: readPrice(row?.high) ?? NaN,
+    low: readPrice(row?.low) ?? NaN,
+    close: readPrice(row?.close) ?? NaN,
+    volume: readFigure(row?.volume) ?? 0,
+  };
+  return Number.isNaN(bar.time + bar.open + bar.high + bar.low + bar.close)
+    ? null
+    : bar;
+}
+
+/** Oldest first, without incomplete bars, and with the last of any duplicates. */
+export function readBars(
+  rows: BarRow[],
+  interval: Interval,
+  zone: string,
+): Bar[] {
+  return rows
+    .map(row => readBar(row, interval, zone))
+    .filter(bar => bar !== null)
+    .sort((a, b) => a.time - b.time)
+    .filter((bar, index, bars) => bar.time !== bars[index + 1]?.time);
+}
