@@ -5,7 +5,10 @@ import { LIMITS } from './limits';
 /** Epoch ms. Of two edits to one thing, the higher stamp wins. */
 const stamp = z.number();
 
-const watchItemSchema = z.object({
+/** When each field was last changed. One that never was is left out. */
+const changedAt = z.record(z.string(), stamp);
+
+export const watchItemSchema = z.object({
   exchange: z.string(),
   companyName: z.string(),
   /** Null when the instrument has none; absent until it has been fetched. */
@@ -36,7 +39,13 @@ export const watchListSchema = z.object({
   /** With `own`, each symbol follows whichever of its extremes came last. */
   scanTrend: z.enum(['up', 'down', 'own']),
   watchItems: z.record(z.string(), watchItemSchema),
+  /** Removal marks: when each symbol was taken off the list. */
+  removedItems: z.record(z.string(), stamp),
+  /** Marks up to this stamp may have been dropped. */
+  forgottenAt: stamp,
+  changedAt,
   createdAt: stamp,
+  /** The latest edit of any kind, to a field or an item. */
   updatedAt: stamp,
 });
 export type WatchList = z.infer<typeof watchListSchema>;
@@ -54,6 +63,7 @@ export const settingsSchema = z.object({
   marketBarSymbols: z.array(z.string()).max(LIMITS.marketBarSymbols),
   /** Empty until the user sets one. */
   browserHome: z.string().max(LIMITS.addressLength),
+  changedAt,
   updatedAt: stamp,
 });
 export type Settings = z.infer<typeof settingsSchema>;
@@ -63,5 +73,21 @@ export const DEFAULT_SETTINGS: Settings = {
   decimals: 2,
   marketBarSymbols: ['SPY', 'QQQ', 'AAPL', 'MSFT', 'NVDA'],
   browserHome: '',
+  changedAt: {},
   updatedAt: 0,
 };
+
+/** What is left of a deleted list or note. */
+export const tombstoneSchema = z.object({
+  deleted: z.literal(true),
+  updatedAt: stamp,
+});
+export type Tombstone = z.infer<typeof tombstoneSchema>;
+
+export const profileSchema = z.object({
+  /** Only the server writes it. */
+  isFullVersion: z.boolean().default(false),
+  /** The one list that a free account may add to. */
+  freeListId: z.string().nullable().default(null),
+});
+export type Profile = z.infer<typeof profileSchema>;

@@ -1,0 +1,69 @@
+import type { Settings, WatchList } from '../../../contracts/userData';
+
+export const LIST_FIELDS = [
+  'name',
+  'tagColor',
+  'position',
+  'sort',
+  'multiChartIndicator',
+  'multiChartType',
+  'multiChartRange',
+  'scanRange',
+  'scanTrend',
+] as const;
+export type ListChanges = Partial<
+  Pick<WatchList, (typeof LIST_FIELDS)[number]>
+>;
+
+export const SETTINGS_FIELDS = [
+  'refreshSeconds',
+  'decimals',
+  'marketBarSymbols',
+  'browserHome',
+] as const;
+export type SettingsChanges = Partial<
+  Pick<Settings, (typeof SETTINGS_FIELDS)[number]>
+>;
+
+/** Stamps only the fields that differ, so saving a form beats nothing that it left alone. */
+export function withChanges<Target extends WatchList | Settings>(
+  target: Target,
+  changes: Partial<NoInfer<Target>>,
+  stamp: number,
+): Target {
+  return Object.entries(changes)
+    .filter(
+      ([field, value]) =>
+        value !== undefined &&
+        JSON.stringify(value) !== JSON.stringify(target[field as keyof Target]),
+    )
+    .reduce(
+      (changed, [field, value]) => ({
+        ...changed,
+        [field]: value,
+        changedAt: { ...changed.changedAt, [field]: stamp },
+        updatedAt: stamp,
+      }),
+      target,
+    );
+}
+
+/** The cloud's copy, with each field that was changed later on this device. */
+export function mergeFields<Target extends WatchList | Settings>(
+  local: Target,
+  cloud: Target,
+  fields: readonly (keyof Target & string)[],
+): Target {
+  return fields
+    .filter(
+      field => (local.changedAt[field] ?? 0) > (cloud.changedAt[field] ?? 0),
+    )
+    .reduce(
+      (merged, field) => ({
+        ...merged,
+        [field]: local[field],
+        changedAt: { ...merged.changedAt, [field]: local.changedAt[field] },
+      }),
+      { ...cloud, updatedAt: Math.max(local.updatedAt, cloud.updatedAt) },
+    );
+}
