@@ -1,0 +1,77 @@
+import type { Auth } from 'firebase-admin/auth';
+import { Timestamp, type Firestore } from 'firebase-admin/firestore';
+import { releasePurchases } from '../billing/releasePurchases';
+import { forgetSocialLink } from '../social/forgetSocialLink';
+
+/** An ID token lasts an hour, and until then another phone can still write with it. */
+const SWEEP_AFTER_MS = 2 * 60 * 60_000;
+const SWEEPS_PER_RUN = 500;
+
+export type DeletionTools = {
+  auth: Auth;
+  firestore: Firestore;
+  now: () => number;
+};
+
+async function eraseMessages(firestore: Firestore, uid: string): Promise<void> {
+  const { docs } = await firestore
+    .collection('messages')
+    .where('userId', '==', uid)
+    .select()
+    .get();
+  const writer = firestore.bulkWriter();
+  await Promise.all([
+    ...docs.map(({ ref }) => writer.delete(ref)),
+    writer.close(),
+  ]);
+}
+
+async function eraseDocuments(
+  firestore: Firestore,
+  uid: string,
+): Promise<void> {
+  await Promise.all([
+    forgetSocialLink(firestore, uid),
+    releasePurchases(firestore, uid),
+    eraseMessages(firestore, uid),
+  ]);
+  await firestore.recursiveDelete(firestore.collection('users').doc(uid));
+}
+
+function unlessGone(error: { code: string }): Promise<null> {
+  return error.code === 'auth/user-not-found'
+    ? Promise.resolve(null)
+    : Promise.reject(error);
+}
+
+/** The sign-in goes last, so that after a failure its owner can try again. */
+export async function deleteAccount(
+  tools: DeletionTools,
+  uid: string,
+): Promise<void> {
+  await tools.firestore
+    .collection('deletedAccounts')
+    .doc(uid)
+    .set({ sweepAt: Timestamp.fromMillis(tools.now() + SWEEP_AFTER_MS) });
+  await eraseDocuments(tools.firestore, uid);
+  await tools.auth.deleteUser(uid).catch(unlessGone);
+}
+
+/** Erases whatever deleted accounts wrote before their last tokens ran out. */
+export async function sweepDeletedAccounts(
+  tools: DeletionTools,
+): Promise<void> {
+  const due = await tools.firestore
+    .collection('deletedAccounts')
+    .where('sweepAt', '<=', Timestamp.fromMillis(tools.now()))
+    .limit(SWEEPS_PER_RUN)
+    .get();
+  for (const { id: uid, ref } of due.docs) {
+    // Its owner was told that the deletion failed, and may have thought again.
+    const survivor = await tools.auth.getUser(uid).catch(unlessGone);
+    if (!survivor) {
+      await eraseDocuments(tools.firestore, uid);
+    }
+    await ref.delete();
+  }
+}

@@ -1,0 +1,41 @@
+import { onRequest } from 'firebase-functions/https';
+import { defineSecret, defineString } from 'firebase-functions/params';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { loadOnFirstRequest } from '../http/loadOnFirstRequest';
+
+const smtpUrl = defineSecret('SMTP_URL');
+const codeKey = defineSecret('SIGN_IN_CODE_KEY');
+const mailFrom = defineString('MAIL_FROM', {
+  description: 'The sender of sign-in codes, as Name <address>.',
+});
+
+export const account = onRequest(
+  { secrets: [smtpUrl, codeKey], memory: '512MiB', maxInstances: 5 },
+  loadOnFirstRequest(async () => {
+    const { auth, firestore } = await import('../admin');
+    const { createAccountApp } = await import('./app');
+    const { SEND_LIMITS } = await import('./sendLimits');
+    return createAccountApp({
+      auth,
+      firestore,
+      mail: {
+        url: smtpUrl.value().trim(),
+        from: mailFrom.value(),
+        requireTLS: true,
+      },
+      codeKey: codeKey.value(),
+      sendLimits: SEND_LIMITS,
+      requestsPerMinute: 60,
+      now: Date.now,
+    });
+  }),
+);
+
+export const accountSweep = onSchedule(
+  { schedule: 'every 6 hours', timeoutSeconds: 540, maxInstances: 1 },
+  async () => {
+    const { auth, firestore } = await import('../admin');
+    const { sweepDeletedAccounts } = await import('./deleteAccount');
+    await sweepDeletedAccounts({ auth, firestore, now: Date.now });
+  },
+);
