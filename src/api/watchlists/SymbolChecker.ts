@@ -1,0 +1,52 @@
+import type { ExactSearchReply } from '../../../contracts/market';
+import { inBatches } from '../../domain/batches';
+import { waitAfter } from '../market/BackOff';
+import type { MarketData } from '../market/MarketData';
+import { failedWith } from '../RequestError';
+
+const FIRST_WAIT_MS = 1000;
+/** A longer wait is not sat out unasked: the user sees what is known so far. */
+const PATIENCE_MS = 5000;
+const MOST_TRIES = 3;
+
+/** Looks symbols up a batch at a time, and never sooner than the server allows. */
+export class SymbolChecker {
+  private notBefore = 0;
+
+  constructor(private readonly marketData: MarketData) {}
+
+  /** Hands on each reply as it comes, and rejects at the first batch that fails. */
+  async check(
+    symbols: readonly string[],
+    onReply: (reply: ExactSearchReply) => void,
+    signal: AbortSignal,
+  ): Promise<void> {
+    for (const batch of inBatches(symbols)) {
+      const reply = await this.ask(batch);
+      if (signal.aborted) {
+        return;
+      }
+      onReply(reply);
+    }
+  }
+
+  private async ask(batch: string[], tries = 1): Promise<ExactSearchReply> {
+    const dueMs = this.notBefore - Date.now();
+    if (dueMs > 0) {
+      await new Promise<void>(resolve => setTimeout(resolve, dueMs));
+    }
+    try {
+      return await this.marketData.searchExact(batch);
+    } catch (error) {
+      if (!failedWith(error, 'rate-limited')) {
+        throw error;
+      }
+      const waitMs = waitAfter(tries, FIRST_WAIT_MS, error);
+      this.notBefore = Date.now() + waitMs;
+      if (waitMs > PATIENCE_MS || tries === MOST_TRIES) {
+        throw error;
+      }
+      return this.ask(batch, tries + 1);
+    }
+  }
+}

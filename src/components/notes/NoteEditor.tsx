@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { LIMITS } from '../../../contracts/limits';
+import { formatNumber } from '../../domain/format';
+import { useNote } from '../../hooks/notes/useNote';
+import { useNoteText } from '../../hooks/notes/useNoteText';
+import { colors, layouts, space } from '../../theme';
+import Text from '../common/Text';
+import NoteTime from './NoteTime';
+
+type Props = { symbol: string };
+
+export default function NoteEditor({ symbol }: Props): ReactElement {
+  const note = useNote(symbol);
+  const [text, setText] = useNoteText(symbol);
+  const full = text.length >= LIMITS.noteLength;
+  return (
+    <>
+      <TextInput
+        aria-label="Note"
+        placeholder="Your thesis, the levels to watch, the next earnings date…"
+        multiline
+        autoFocus={!note}
+        maxLength={LIMITS.noteLength}
+        value={text}
+        onChangeText={setText}
+        keyboardAppearance="dark"
+        placeholderTextColor={colors.faint}
+        selectionColor={colors.gold}
+        textAlignVertical="top"
+        style={[layouts.margins, styles.input]}
+      />
+      <View
+        style={[layouts.wrap, layouts.margins, layouts.ruleAbove, styles.facts]}
+      >
+        {note ? (
+          <NoteTime note={note} />
+        ) : (
+          <Text variant="caption" tone="muted">
+            Saved as you type
+          </Text>
+        )}
+        <Text variant="caption" tone={full ? 'warning' : 'muted'}>
+          {full && 'The note is full: '}
+          {formatNumber(text.length)} / {formatNumber(LIMITS.noteLength)}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    paddingVertical: space.md,
+    color: colors.text,
+    fontSize: 16,
+    lineHeight: 23,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  facts: { justifyContent: 'space-between', paddingVertical: space.md },
+});

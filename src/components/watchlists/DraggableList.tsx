@@ -1,0 +1,51 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
+import { layouts, space } from '../../theme';
+import Card from '../common/Card';
+import DragHandle from './DragHandle';
+
+type Props<Item> = {
+  items: Item[];
+  keyOf: (item: Item) => string;
+  renderRow: (item: Item, index: number) => ReactElement;
+  onMove: (item: Item, to: number) => void;
+};
+
+/** A card for each item, with a handle to drag it by. */
+export default function DraggableList<Item>({
+  items,
+  keyOf,
+  renderRow,
+  onMove,
+}: Props<Item>): ReactElement {
+  // A sideways drag is left to the swipe that goes back.
+  const upOrDown = useMemo(
+    () => Gesture.Pan().activeOffsetX([-20, 20]).activeOffsetY([0, 0]),
+    [],
+  );
+  return (
+    <ReorderableList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => (
+        <Card flush style={styles.card}>
+          {renderRow(item, index)}
+          <DragHandle />
+        </Card>
+      )}
+      onReorder={({ from, to }) => onMove(items[from], to)}
+      // @ts-expect-error The list takes the builder's gesture, whose type Gesture Handler 3 renamed.
+      panGesture={upOrDown}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[layouts.margins, styles.content]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: space.xs, paddingBottom: space.xl },
+  card: { flexDirection: 'row', alignItems: 'center', marginBottom: space.sm },
+});

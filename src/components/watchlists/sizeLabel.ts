@@ -1,0 +1,6 @@
+import type { WatchList } from '../../../contracts/userData';
+import { countOf } from '../../domain/format';
+
+export function sizeLabelOf(list: WatchList): string {
+  return countOf(Object.keys(list.watchItems).length, 'symbol');
+}

@@ -1,0 +1,49 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { WatchList } from '../../../contracts/userData';
+import { listToCsv } from '../../domain/listCsv';
+import { checkImportSize } from '../../domain/symbolFile';
+import { exportNameOf } from '../../domain/watchlists/exportName';
+import { symbolsOf } from '../../store/userData/selectors';
+import { showToast } from '../../utils/showToast';
+import { useResumeAfterUnlock } from '../lock/useResumeAfterUnlock';
+import { useServices } from '../useRuntime';
+
+function unreadable(): never {
+  throw new Error(
+    'The file could not be opened. If it is in cloud storage, download it first.',
+  );
+}
+
+/** Hands a picked file's text to `read`, whose errors become the result's own. */
+export function useFilePicker(
+  read: (text: string, fileName: string) => void,
+): UseMutationResult<void, Error, void> {
+  const { files } = useServices();
+  const picker = useMutation({
+    async mutationFn() {
+      const file = await files.pick().catch(unreadable);
+      if (file) {
+        checkImportSize(file.size ?? 0);
+        read(await file.text().catch(unreadable), file.name);
+      }
+    },
+  });
+  useResumeAfterUnlock(picker.isPending);
+  return picker;
+}
+
+export function useListExport(): (list: WatchList) => void {
+  const { files } = useServices();
+  const { mutate, isPending } = useMutation({
+    mutationFn(list: WatchList) {
+      const rows = symbolsOf(list).map(symbol => {
+        const item = list.watchItems[symbol];
+        return { ...item, symbol, sector: item.sector ?? null };
+      });
+      return files.shareCsv(exportNameOf(list.name), listToCsv(rows));
+    },
+    onError: () => showToast('The list could not be shared. Try again.'),
+  });
+  useResumeAfterUnlock(isPending);
+  return mutate;
+}

@@ -1,0 +1,55 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import ConfirmSheet from '../../components/common/ConfirmSheet';
+import Header from '../../components/common/Header';
+import Page from '../../components/common/Page';
+import RoundButton from '../../components/common/RoundButton';
+import NoteEditor from '../../components/notes/NoteEditor';
+import { useHasNote } from '../../hooks/notes/useNote';
+import { useAppDispatch } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routes';
+import { deleteNote } from '../../store/userData/edits';
+
+export default function NoteScreen({
+  navigation,
+  route,
+}: ScreenProps<'Note'>): ReactElement {
+  const { symbol } = route.params;
+  const dispatch = useAppDispatch();
+  const hasNote = useHasNote(symbol);
+  const [confirming, setConfirming] = useState(false);
+  return (
+    <Page
+      fixed
+      header={
+        <Header title={`Note on ${symbol}`}>
+          <RoundButton
+            bare
+            icon={Trash}
+            label="Delete note"
+            disabled={!hasNote}
+            onPress={() => {
+              Keyboard.dismiss();
+              setConfirming(true);
+            }}
+          />
+        </Header>
+      }
+    >
+      <NoteEditor symbol={symbol} />
+      {confirming && (
+        <ConfirmSheet
+          title={`Delete the note on ${symbol}?`}
+          detail="Its text cannot be brought back."
+          confirmLabel="Delete"
+          onClose={() => setConfirming(false)}
+          onConfirm={() => {
+            navigation.goBack();
+            dispatch(deleteNote(symbol));
+          }}
+        />
+      )}
+    </Page>
+  );
+}
