@@ -13,8 +13,20 @@ import {
 /** What one synced document holds. */
 export type Content = WatchList | Note | Settings | Tombstone;
 
+export type CloudCopy = {
+  key: string;
+  content: Content;
+  /** Rises with every write to the document. */
+  revision: number;
+  /** The device that wrote it. */
+  deviceId: string;
+};
+
 export const COLLECTIONS = ['watchLists', 'notes'] as const;
 export type Collection = (typeof COLLECTIONS)[number];
+
+/** The server time up to which each collection has been received. */
+export type Cursors = Record<Collection, number>;
 
 // A key names a document, on the device and under its user in the cloud.
 export const SETTINGS_KEY = 'settings';

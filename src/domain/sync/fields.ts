@@ -1,4 +1,5 @@
 import type { Settings, WatchList } from '../../../contracts/userData';
+import { isSame } from './records';
 
 export const LIST_FIELDS = [
   'name',
@@ -34,8 +35,7 @@ export function withChanges<Target extends WatchList | Settings>(
   return Object.entries(changes)
     .filter(
       ([field, value]) =>
-        value !== undefined &&
-        JSON.stringify(value) !== JSON.stringify(target[field as keyof Target]),
+        value !== undefined && !isSame(value, target[field as keyof Target]),
     )
     .reduce(
       (changed, [field, value]) => ({

@@ -27,6 +27,13 @@ export function newList(
   };
 }
 
+/** Firestore takes no `undefined`, so an unknown sector is left out. */
+function sectorField(sector: WatchItem['sector']): Pick<WatchItem, 'sector'> {
+  return sector === undefined
+    ? {}
+    : { sector: sector && sector.slice(0, TEXT_LENGTHS.sector) };
+}
+
 export function placesIn(items: Record<string, WatchItem>): Placed[] {
   return Object.entries(items).map(([symbol, item]) => [symbol, item.position]);
 }
@@ -58,11 +65,12 @@ export function withListings(
   const first = positionAfter(Object.values(list.watchItems));
   return withItems(
     list,
-    listings.map(({ symbol, name, exchange }, index) => [
+    listings.map(({ symbol, name, exchange, sector }, index) => [
       symbol,
       {
         companyName: name.slice(0, TEXT_LENGTHS.companyName),
         exchange: exchange.slice(0, TEXT_LENGTHS.exchange),
+        ...sectorField(sector),
         position: first + index,
         addedAt: stamp,
       },
@@ -117,7 +125,7 @@ export function withSectors(
       const sector = sectors[symbol];
       return sector === undefined || sector === item.sector
         ? item
-        : { ...item, sector: sector && sector.slice(0, TEXT_LENGTHS.sector) };
+        : { ...item, ...sectorField(sector) };
     }),
   };
 }

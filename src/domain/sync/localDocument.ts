@@ -38,7 +38,7 @@ export function entryOver(cloud: Content | undefined): QueueEntry {
 export function afterEdit(
   before: LocalDocument | undefined,
   content: Content,
-): LocalDocument {
+): LocalDocument & { queued: QueueEntry } {
   const entry = before?.queued ?? entryOver(before?.content);
   // A note saves as it is typed, which the user thinks of as one edit.
   const edits = isNote(content) ? 1 : entry.edits + 1;

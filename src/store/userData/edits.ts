@@ -35,7 +35,7 @@ import {
   selectNote,
   selectSettings,
 } from './selectors';
-import { annotated, edited } from './userDataSlice';
+import { annotated, edited, lostTextDismissed } from './userDataSlice';
 
 // Values are parsed on the way in, since a record that breaks its schema could not be read back.
 const listChangesSchema = watchListSchema.partial();
@@ -171,6 +171,16 @@ export function saveNote(symbol: string, body: string): AppThunk {
         ),
       );
     }
+  };
+}
+
+/** Lets go of the text that lost a conflict, after making `body` the note if one is given. */
+export function settleNoteConflict(symbol: string, body?: string): AppThunk {
+  return dispatch => {
+    if (body !== undefined) {
+      dispatch(saveNote(symbol, body));
+    }
+    dispatch(lostTextDismissed(noteKey(symbol)));
   };
 }
 

@@ -1,12 +1,15 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { profileSchema } from '../../../contracts/userData';
+import type { CloudChanges } from '../../api/cloud/CloudData';
 import {
   COLLECTIONS,
   isTombstone,
   type Content,
 } from '../../domain/sync/content';
+import { afterReceiving } from '../../domain/sync/incoming';
 import { afterEdit, type LocalDocument } from '../../domain/sync/localDocument';
+import { beforeSending } from '../../domain/sync/outgoing';
 
 export const accountFactsSchema = z.object({
   profile: profileSchema,
@@ -14,15 +17,16 @@ export const accountFactsSchema = z.object({
   deviceId: z.string(),
   /** The server's clock minus the device's. */
   clockOffsetMs: z.number(),
-  /** The server time up to which each collection has been received. */
   cursors: z.record(z.enum(COLLECTIONS), z.number()),
 });
 export type AccountFacts = z.infer<typeof accountFactsSchema>;
 
+type Documents = Record<string, LocalDocument>;
+
 export type UserDataState = {
   /** The account's uid, or null for the guest. */
   owner: string | null;
-  documents: Record<string, LocalDocument>;
+  documents: Documents;
   account: AccountFacts;
 };
 
@@ -39,22 +43,62 @@ export const EMPTY_GUEST: UserDataState = {
 
 type Change = PayloadAction<{ key: string; content: Content }>;
 
+/** The value behind a draft: walking 2,000 items through Immer's proxies is slow. */
+const plain = (draft: Documents): Documents => original(draft) as Documents;
+
 export const userDataSlice = createSlice({
   name: 'userData',
   initialState: EMPTY_GUEST,
   reducers: {
+    opened: (_state, { payload }: PayloadAction<UserDataState>) => payload,
     edited({ owner, documents }, { payload: { key, content } }: Change) {
       if (owner === null && isTombstone(content)) {
         delete documents[key];
       } else {
-        documents[key] = afterEdit(original(documents)?.[key], content);
+        documents[key] = afterEdit(plain(documents)[key], content);
       }
     },
     /** A change that is saved, but is no edit to send. */
     annotated({ documents }, { payload: { key, content } }: Change) {
       documents[key].content = content;
     },
+    lostTextDismissed({ documents }, { payload: key }: PayloadAction<string>) {
+      documents[key]?.lostTexts?.shift();
+    },
+    clockMeasured({ account }, { payload: offsetMs }: PayloadAction<number>) {
+      account.clockOffsetMs = offsetMs;
+    },
+    sendingBegan(
+      { documents, account },
+      {
+        payload: { key, deviceTime },
+      }: PayloadAction<{ key: string; deviceTime: number }>,
+    ) {
+      documents[key] = beforeSending(
+        plain(documents)[key],
+        deviceTime + account.clockOffsetMs,
+      );
+    },
+    received({ documents, account }, { payload }: PayloadAction<CloudChanges>) {
+      for (const copy of payload.copies) {
+        documents[copy.key] = afterReceiving(
+          plain(documents)[copy.key],
+          copy,
+          account.deviceId,
+        );
+      }
+      Object.assign(account.profile, payload.profile);
+      Object.assign(account.cursors, payload.cursors);
+    },
   },
 });
 
-export const { edited, annotated } = userDataSlice.actions;
+export const {
+  opened,
+  edited,
+  annotated,
+  lostTextDismissed,
+  clockMeasured,
+  sendingBegan,
+  received,
+} = userDataSlice.actions;

@@ -1,0 +1,57 @@
+import { FirebaseError } from 'firebase/app';
+import type { FirebaseConnection } from '../FirebaseConnection';
+import { RequestError } from '../RequestError';
+import { withinTime } from '../withinTime';
+import type { CloudData } from './CloudData';
+
+/** Enough to fetch and send a full list on a slow connection. */
+const TIMEOUT_MS = 30_000;
+
+/** These concern one document. A lost race between two phones can come as any of the last four. */
+const REFUSALS = [
+  'invalid-argument',
+  'permission-denied',
+  'failed-precondition',
+  'already-exists',
+  'aborted',
+];
+
+async function call<Result>(request: () => Promise<Result>): Promise<Result> {
+  try {
+    return await withinTime(request(), TIMEOUT_MS);
+  } catch (error) {
+    if (error instanceof RequestError) {
+      throw error;
+    }
+    throw error instanceof FirebaseError && REFUSALS.includes(error.code)
+      ? new RequestError('forbidden', 'The server did not accept an edit.')
+      : new RequestError('unreachable', 'Could not reach the server.');
+  }
+}
+
+export function createCloudData({
+  auth,
+  openFirestore,
+}: Pick<FirebaseConnection, 'auth' | 'openFirestore'>): CloudData {
+  return {
+    // A fresh ID token carries the server's time, and costs no Firestore read or write.
+    serverTime: uid =>
+      call(async () => {
+        await auth.authStateReady();
+        if (auth.currentUser?.uid !== uid) {
+          throw new RequestError('signed-out', 'Sign in again to sync.');
+        }
+        const { claims } = await auth.currentUser.getIdTokenResult(true);
+        return Number(claims.iat) * 1000;
+      }),
+    async watch(uid, since, watcher) {
+      const { watchAccount } = await import('./watchAccount');
+      return watchAccount(await openFirestore(), uid, since, watcher);
+    },
+    save: (uid, write) =>
+      call(async () => {
+        const { saveCopy } = await import('./saveCopy');
+        return saveCopy(await openFirestore(), uid, write);
+      }),
+  };
+}

@@ -1,0 +1,57 @@
+import { countOf } from '../format';
+
+type Facts = {
+  online: boolean;
+  live: boolean;
+  problem: string | null;
+  waiting: number;
+  listsOverLimit: number;
+};
+
+type Description = {
+  kind: 'synced' | 'busy' | 'offline' | 'attention';
+  title: string;
+  detail: string;
+};
+
+/** Says "Synced" only when the cloud and this phone are known to hold the same. */
+export function describeSync({
+  online,
+  live,
+  problem,
+  waiting,
+  listsOverLimit,
+}: Facts): Description {
+  const count = waiting > 0 ? `${countOf(waiting, 'edit')} waiting` : null;
+  if (!online) {
+    return {
+      kind: 'offline',
+      title: count ?? 'Offline',
+      detail: 'Edits are kept on this phone until you are back online.',
+    };
+  }
+  if (count || !live) {
+    return problem
+      ? {
+          kind: 'attention',
+          title: count ?? 'Not connected',
+          detail: `${problem} Trying again shortly.`,
+        }
+      : {
+          kind: 'busy',
+          title: count ?? 'Connecting',
+          detail: live ? 'Sending to your account.' : 'Checking for changes.',
+        };
+  }
+  return listsOverLimit > 0
+    ? {
+        kind: 'attention',
+        title: 'Partly synced',
+        detail: `${countOf(listsOverLimit, 'list')} over the limit. The extras stay on this phone.`,
+      }
+    : {
+        kind: 'synced',
+        title: 'Synced',
+        detail: 'Lists, notes and settings are up to date.',
+      };
+}
