@@ -1,6 +1,5 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { linkDocument } from './records';
-import { revokeToken } from './revokeToken';
+import { unlink } from './unlink';
 
 /**
  * Revokes a user's token and removes all their social documents. The link holds
@@ -12,7 +11,5 @@ export async function forgetSocialLink(
   firestore: Firestore,
   uid: string,
 ): Promise<void> {
-  const document = linkDocument(firestore, uid);
-  await revokeToken((await document.get()).data());
-  await firestore.recursiveDelete(document);
+  await unlink(firestore, uid);
 }

@@ -22,6 +22,8 @@ export type LinkRequestRecord = {
 
 export type AttemptRecord = {
   startedAt: number;
+  /** Until then, another request is sending the same post. */
+  busyUntil: number;
   /** Null until the server is known to have taken the post. */
   postId: string | null;
 };

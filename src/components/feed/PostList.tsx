@@ -1,0 +1,91 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import {
+  useCallback,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import type { Post } from '../../../contracts/social';
+import { useSocialLink } from '../../hooks/feed/useSocialLink';
+import { colors, layouts, space } from '../../theme';
+import PostCard from './PostCard';
+import PostMenu from './PostMenu';
+
+type Props = Pick<
+  FlashListProps<Post>,
+  'onEndReached' | 'initialScrollIndex'
+> & {
+  posts: Post[];
+  centralId?: string;
+  header: ReactNode;
+  footer: ReactNode;
+  refreshing: boolean;
+  onRefresh: () => void;
+};
+
+const idOf = (post: Post): string => post.id;
+
+export default function PostList({
+  posts,
+  centralId,
+  header,
+  footer,
+  refreshing,
+  onRefresh,
+  ...list
+}: Props): ReactElement {
+  const { mayWrite } = useSocialLink();
+  const [menuPost, setMenuPost] = useState<Post | null>(null);
+  const renderPost = useCallback<ListRenderItem<Post>>(
+    ({ item }) => (
+      <PostCard
+        post={item}
+        central={item.id === centralId}
+        mayReply={mayWrite}
+        onMenu={setMenuPost}
+      />
+    ),
+    [centralId, mayWrite],
+  );
+  return (
+    <>
+      <FlashList
+        testID="posts"
+        data={posts}
+        keyExtractor={idOf}
+        renderItem={renderPost}
+        onEndReachedThreshold={1.5}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          <View style={[layouts.margins, styles.end]}>{header}</View>
+        }
+        ListFooterComponent={
+          <View style={[layouts.margins, styles.end]}>{footer}</View>
+        }
+        refreshControl={
+          <RefreshControl
+            refreshing={refreshing}
+            onRefresh={onRefresh}
+            tintColor={colors.gold}
+            colors={[colors.gold]}
+            progressBackgroundColor={colors.raised}
+          />
+        }
+        {...list}
+      />
+      {menuPost && (
+        <PostMenu post={menuPost} onClose={() => setMenuPost(null)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  end: { gap: space.sm, paddingBottom: space.sm },
+});

@@ -1,0 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { MINUTE } from '../../domain/time';
+import { useServices } from '../useRuntime';
+
+/** Empty while there are none to show, whatever the reason. */
+export function useTrends(): string[] {
+  const { social } = useServices();
+  const { data = [] } = useQuery({
+    queryKey: ['trends'],
+    queryFn: social.trends,
+    enabled: useIsFocused(),
+    staleTime: 5 * MINUTE,
+  });
+  return data;
+}
