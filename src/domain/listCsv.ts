@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { plainText } from './symbolText';
 
 export type ListRow = {
   symbol: string;
@@ -10,10 +11,10 @@ export type ListRow = {
 // eslint-disable-next-line no-control-regex
 const SPACE_OR_CONTROL = /[\s\x00-\x1f]+/g;
 // A spreadsheet set to semicolons starts a new cell at each one, quoted or not.
-const FORMULA_START = /(^|;)(?=[ "]*[=+\-@＝＋－＠])/g;
+const FORMULA_START = /(^|;)(?=[ "]*[=+\-@])/g;
 
 function inert(text: string): string {
-  return text
+  return plainText(text)
     .replace(SPACE_OR_CONTROL, ' ')
     .trim()
     .replace(FORMULA_START, "$1'");

@@ -33,12 +33,15 @@ export function readSymbolFile(text: string): SymbolFile {
     );
   }
   const plain = plainText(text);
-  const entries = symbolColumn(plain) ?? listEntries(plain);
+  const column = symbolColumn(plain);
+  const { entries, passedOver } = column
+    ? { entries: column, passedOver: [] }
+    : listEntries(plain);
   const { symbols, invalid } = sortOutEntries([...new Set(entries)]);
   if (symbols.length === 0) {
     throw new Error(
       'No symbols found. Use a table with a Symbol or Ticker heading, or a plain list such as “MSFT, NVDA”.',
     );
   }
-  return { symbols, skipped: invalid };
+  return { symbols, skipped: [...passedOver, ...invalid] };
 }

@@ -1,17 +1,22 @@
 import { belowLoneHeading, forEachRow } from './symbolTable';
 import { wordsOf } from './symbolText';
-import { isProseWord, looksLikeTicker } from './symbolWords';
+import { hasExchangePrefix, isProseWord, looksLikeTicker } from './symbolWords';
 
 type Row = string[];
 
 // The layout is judged on the top of the file, so that a long one stays quick.
 const SAMPLE = 200;
 const COMMENT_LINE = /^ *(#{1,2}(?!#)|\/\/|"?sep=).*/gim;
+const BULLET_OR_LABEL =
+  /^ *([-*•]|\d+[.)]|(symbol|ticker|watch-?list)s?:) +|^\[(?=['"])|\]$/gim;
 const SECTION = '###';
 
 function rowsOf(text: string): Row[] {
   const rows: Row[] = [];
-  const commas = text.replace(COMMENT_LINE, '').replace(/[;\t|]/g, ',');
+  const commas = text
+    .replace(COMMENT_LINE, '')
+    .replace(BULLET_OR_LABEL, '')
+    .replace(/[;\t|]/g, ',');
   forEachRow(commas, ',', cells => {
     const row = cells.filter(cell => !cell.startsWith(SECTION));
     if (row.some(Boolean)) {
@@ -94,6 +99,9 @@ function belowTitle(rows: Row[]): Row[] {
 /** The one column of tickers where the rows are a table; null where they are a list. */
 function tickerColumn(rows: Row[]): string[] | null {
   const wide = rows.slice(0, SAMPLE).filter(row => filledCells(row).length > 1);
+  if (mostly(wide.flatMap(filledCells), hasExchangePrefix)) {
+    return null;
+  }
   const columns = (wide[0] ?? [])
     .slice(0, SAMPLE)
     .map((_, index) => ({
@@ -125,18 +133,38 @@ function tickerColumn(rows: Row[]): string[] | null {
       'It is not clear which column holds the symbols. Put the heading “Symbol” above it.',
     );
   }
-  return rows.map(row => row[candidates[0].index]).filter(Boolean);
+  const column = rows.map(row => row[candidates[0].index]).filter(Boolean);
+  const hasHeading =
+    /^[a-z ]+$/i.test(column[0]) && !isWrittenAsTicker(column[0]);
+  return hasHeading ? column.slice(1) : column;
 }
 
-/** The entries of text that is no table with a Symbol or Ticker heading. */
-export function listEntries(text: string): string[] {
-  const headed = belowLoneHeading(text);
-  const rows = headed === null ? belowTitle(rowsOf(text)) : rowsOf(headed);
-  return (
-    tickerColumn(rows) ??
-    [...new Set(rows.flat())].filter(Boolean).flatMap(cell => {
-      const words = wordsOf(cell);
+function everyEntry(rows: Row[]): string[] {
+  return rows
+    .flat()
+    .filter(Boolean)
+    .flatMap(cell => {
+      const words = /[\s,、]/.test(cell) ? wordsOf(cell) : [];
       return words.length > 1 && areTickers(words) ? words : cell;
-    })
-  );
+    });
+}
+
+/**
+ * Reads text that is no table with a Symbol or Ticker heading. A title that
+ * could be a ticker, such as "Tech", is passed over but not in silence.
+ */
+export function listEntries(text: string): {
+  entries: string[];
+  passedOver: string[];
+} {
+  const headed = belowLoneHeading(text);
+  const rows = rowsOf(headed ?? text);
+  const body = headed === null ? belowTitle(rows) : rows;
+  return {
+    entries: tickerColumn(body) ?? everyEntry(body),
+    passedOver: rows
+      .slice(0, Math.min(rows.length - body.length, SAMPLE))
+      .map(row => filledCells(row).join())
+      .filter(title => isCapitalised(title) && looksLikeTicker(title)),
+  };
 }

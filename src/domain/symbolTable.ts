@@ -1,14 +1,24 @@
 import Papa from 'papaparse';
+import { symbolOf } from './symbolText';
 import { looksLikeTicker } from './symbolWords';
 
 const NAME =
   '(?:(?:stock|ticker|security|trading)[ _]?)?(?:symbol|ticker)s?(?: ?/ ?[a-z]+| ?\\([a-z ]+\\))?:?';
 const HEADING = new RegExp(`^${NAME}$`, 'i');
-const LONE_HEADING = new RegExp(`^[,;\\t| "]*${NAME}[,;\\t| "]*$`, 'im');
+// Bounded, because Hermes runs out of memory on a very long run.
+const PADDING = '[ "]{0,80}';
+const EMPTY_CELLS = '[,;\\t| "]{0,800}';
+const LONE_HEADING = new RegExp(`^${EMPTY_CELLS}${NAME}${EMPTY_CELLS}$`, 'im');
 const HEADING_BESIDE_DELIMITER = new RegExp(
-  `([,;\\t|])[ "]*${NAME}[ "]*(?:\\1|$)|^[ "]*${NAME}[ "]*([,;\\t|])`,
+  `([,;\\t|])${PADDING}${NAME}${PADDING}(?:\\1|$)|^${PADDING}${NAME}${PADDING}([,;\\t|])`,
   'im',
 );
+
+/** Spares a long file without a heading the slower searches. */
+function mentionsHeading(text: string): boolean {
+  const lower = text.toLowerCase();
+  return lower.includes('symbol') || lower.includes('ticker');
+}
 
 /** Hands over each row's trimmed cells, without holding the whole table. */
 export function forEachRow(
@@ -19,7 +29,7 @@ export function forEachRow(
   // A delimiter ends every line: without one, papaparse searches the rest of
   // the file for it after each quoted cell. It also allows no space before a quote.
   const prepared = `${text}\n`
-    .replace(/\n/g, `${delimiter}\n`)
+    .replace(/\n+/g, `${delimiter}\n`)
     .replace(/([,;\t|\n]) +"/g, '$1"');
   Papa.parse<string[]>(prepared, {
     delimiter,
@@ -40,13 +50,13 @@ export function forEachRow(
 
 /** What follows a Symbol or Ticker heading that has a line to itself, or null. */
 export function belowLoneHeading(text: string): string | null {
-  const below = text.split(LONE_HEADING).slice(1);
+  const below = mentionsHeading(text) ? text.split(LONE_HEADING).slice(1) : [];
   return below.length > 0 ? below.join('') : null;
 }
 
 /** The Symbol or Ticker column of a table, or null if the text has no such table. */
 export function symbolColumn(text: string): string[] | null {
-  const beside = HEADING_BESIDE_DELIMITER.exec(text);
+  const beside = mentionsHeading(text) && HEADING_BESIDE_DELIMITER.exec(text);
   if (!beside) {
     return null;
   }
@@ -67,12 +77,16 @@ export function symbolColumn(text: string): string[] | null {
     if (!table) {
       return;
     }
-    interrupted = filled < 2 || (interrupted && cells.length <= table.width);
+    const fullWidth = cells.length > table.width;
+    interrupted = filled < 2 || (interrupted && !fullWidth);
     const entry = cells[table.column];
+    if (!entry || entry === table.heading) {
+      return;
+    }
     if (
-      entry &&
-      entry !== table.heading &&
-      (!interrupted || looksLikeTicker(entry))
+      !interrupted ||
+      looksLikeTicker(entry) ||
+      (fullWidth && symbolOf(entry) === entry)
     ) {
       entries.push(entry);
     }

@@ -15,7 +15,7 @@ const PREFIXED = /^(\w+): ?(.+)$/;
 const QUOTES = /^=?["'‘“]|["'’”]$/g;
 const FILLER = /^((SUB)?TOTALS?|N\/A|NULL)$/;
 // Options, bonds (CUSIP, ISIN), amounts and dates.
-const CODE_OR_NUMBER = /^[^A-Z]*$|^(?!\^)(\D*\d){5}/;
+const CODE_OR_NUMBER = /^[^A-Z]*$|^([A-Z]*\d){5}\w*$/;
 
 /** The symbol that an entry stands for, or null. */
 export function symbolOf(entry: string): string | null {

@@ -11,9 +11,13 @@ export function isProseWord(word: string): boolean {
   return PROSE.test(word);
 }
 
+export function hasExchangePrefix(word: string): boolean {
+  return PREFIXED.test(word);
+}
+
 /** Stricter than `symbolOf`, which takes almost any word: for telling tickers from text. */
 export function looksLikeTicker(word: string): boolean {
-  if (PREFIXED.test(word)) {
+  if (hasExchangePrefix(word)) {
     return true;
   }
   return (

@@ -62,9 +62,11 @@ export function warmUpBars(
   indicator: Indicator,
   parameters: readonly number[] = defaultParameters(indicator),
 ): number {
-  const needed = indicator.parameters.reduce(
-    (bars, { warmUp }, index) => bars + warmUp * parameters[index],
-    0,
-  );
+  const needed =
+    indicator.warmUp?.(parameters) ??
+    indicator.parameters.reduce(
+      (bars, { warmUp }, index) => bars + warmUp * parameters[index],
+      0,
+    );
   return Math.max(LEAST_WARM_UP, Math.ceil(needed));
 }

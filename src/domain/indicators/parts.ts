@@ -1,16 +1,11 @@
+import { BollingerBands, EMA, getTrueRange } from 'trading-signals';
 import {
-  BollingerBands,
-  DonchianChannels,
-  EMA,
-  getTrueRange,
-  SMA,
-  WSMA,
-} from 'trading-signals';
-import {
-  candle,
   close,
+  combine,
   feed,
   feedMany,
+  high,
+  low,
   map,
   minus,
   percent,
@@ -19,8 +14,11 @@ import {
   shared,
   type Series,
 } from './series';
+import { exponential, overWindow } from './smoothing';
 
 export type Bands = { upper: Series; middle: Series; lower: Series };
+
+const ROUNDING_ERROR = 1e-12;
 
 export function barsAgo(source: Series, bars: number): Series {
   const ring = new Array<number>(bars + 1).fill(NaN);
@@ -34,52 +32,55 @@ export function change(source: Series, bars = 1): Series {
   return minus(source, barsAgo(source, bars));
 }
 
+export function percentGap(source: Series, base: Series): Series {
+  return percent(ratio(minus(source, base), base));
+}
+
 export function percentChange(source: Series, bars = 1): Series {
-  const earlier = barsAgo(source, bars);
-  return percent(ratio(minus(source, earlier), earlier));
+  return percentGap(source, barsAgo(source, bars));
 }
 
 export function runningTotal(source: Series): Series {
   return recurrence(0, (total, step) => (total || 0) + source(step));
 }
 
-export function sma(source: Series, period: number): Series {
-  return feed(source, new SMA(period));
-}
-
 export function sum(source: Series, period: number): Series {
-  return map(sma(source, period), mean => mean * period);
+  return overWindow(source, period, (earlier, later) => earlier + later);
 }
 
-function countOf(source: Series): Series {
-  return runningTotal(map(source, value => (Number.isNaN(value) ? 0 : 1)));
+export function weightedSum(sources: Series[], weights: number[]): Series {
+  return step =>
+    sources.reduce(
+      (total, source, at) => total + weights[at] * source(step),
+      0,
+    );
 }
 
-/** The library's EMA starts from its first input, so it is handed the mean. */
+export function sma(source: Series, period: number): Series {
+  return map(sum(source, period), total => total / period);
+}
+
 export function ema(source: Series, period: number): Series {
-  const count = countOf(source);
-  const total = runningTotal(source);
-  const seeded: Series = step => {
-    const mean = total(step) / period;
-    if (count(step) < period) {
-      return NaN;
-    }
-    return count(step) === period ? mean : source(step);
-  };
-  return feed(seeded, new EMA(period));
-}
-
-export function emaFromFirstValue(source: Series, period: number): Series {
-  const count = countOf(source);
-  const average = feed(source, new EMA(period));
-  return step => {
-    const value = average(step);
-    return count(step) < period ? NaN : value;
-  };
+  return exponential(source, period, 2 / (period + 1));
 }
 
 export function wilder(source: Series, period: number): Series {
-  return feed(source, new WSMA(period));
+  return exponential(source, period, 1 / period);
+}
+
+/** The library's EMA, without the numbers that it gives before it is stable. */
+export function emaFromFirstValue(source: Series, period: number): Series {
+  return startingWith(
+    feed(source, new EMA(period)),
+    barsAgo(source, period - 1),
+  );
+}
+
+/** Holds a series back until another has warmed up. */
+export function startingWith(source: Series, other: Series): Series {
+  return combine(source, other, (value, gate) =>
+    Number.isNaN(gate) ? NaN : value,
+  );
 }
 
 export function trueRange(): Series {
@@ -91,32 +92,26 @@ export function atr(period: number): Series {
   return wilder(trueRange(), period);
 }
 
-function bands(pick: (line: keyof Bands) => Series): Bands {
+export function bollinger(period: number, deviations: number): Bands {
+  const pick = feedMany(close, new BollingerBands(period, deviations));
   return { upper: pick('upper'), middle: pick('middle'), lower: pick('lower') };
 }
 
-export function bollinger(period: number, deviations: number): Bands {
-  return bands(feedMany(close, new BollingerBands(period, deviations)));
+export function extremes(period: number, highs: Series, lows = highs): Bands {
+  const upper = overWindow(highs, period, Math.max);
+  const lower = overWindow(lows, period, Math.min);
+  return { upper, middle: step => (upper(step) + lower(step)) / 2, lower };
 }
 
 export function donchian(period: number): Bands {
-  return bands(feedMany(candle, new DonchianChannels(period)));
+  return extremes(period, high, low);
 }
 
-export function rangeOf(source: Series, period: number): Bands {
-  const channels = new DonchianChannels(period);
-  return bands(
-    feedMany(source, {
-      update: (value, replace) =>
-        Number.isNaN(value)
-          ? null
-          : channels.update({ high: value, low: value }, replace),
-    }),
-  );
-}
-
+/** Bands that only a rounding error parts have no width. */
 export function width({ upper, lower }: Bands): Series {
-  return minus(upper, lower);
+  return combine(upper, lower, (top, bottom) =>
+    top - bottom <= Math.abs(top) * ROUNDING_ERROR ? 0 : top - bottom,
+  );
 }
 
 /** 0 on the lower band and 1 on the upper; halfway when the two meet. */

@@ -34,6 +34,8 @@ export type Description = {
   guides?: number[];
   bounds?: [number, number];
   startsAtFirstVisible?: boolean;
+  /** Earlier bars needed, where that is no sum over the parameters. */
+  warmUp?: (parameters: readonly number[]) => number;
   /** A lone series is the line named `value`. */
   build: (
     parameters: readonly number[],

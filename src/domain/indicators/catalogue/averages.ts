@@ -1,5 +1,5 @@
 import { HMA, LinearRegression, TRIMA, VWMA, WMA } from 'trading-signals';
-import { barsAgo, change, ema, sma, sum, wilder } from '../parts';
+import { barsAgo, change, ema, sma, sum, weightedSum, wilder } from '../parts';
 import {
   candle,
   close,
@@ -25,8 +25,16 @@ import {
 function emaChain(bars: number, weights: number[]): Series {
   let source = close;
   const links = weights.map(() => (source = ema(source, bars)));
-  return step =>
-    links.reduce((total, link, at) => total + weights[at] * link(step), 0);
+  return weightedSum(links, weights);
+}
+
+function adaptiveWeight(
+  efficiency: number,
+  fast: number,
+  slow: number,
+): number {
+  const slowest = 2 / (slow + 1);
+  return (efficiency * (2 / (fast + 1) - slowest) + slowest) ** 2;
 }
 
 function adaptiveAverage([bars, fast, slow]: readonly number[]): Series {
@@ -35,11 +43,9 @@ function adaptiveAverage([bars, fast, slow]: readonly number[]): Series {
     sum(map(change(close), Math.abs), bars),
     1,
   );
-  const fastest = 2 / (fast + 1);
-  const slowest = 2 / (slow + 1);
   const previousClose = barsAgo(close, 1);
   return recurrence(NaN, (average, step) => {
-    const weight = (efficiency(step) * (fastest - slowest) + slowest) ** 2;
+    const weight = adaptiveWeight(efficiency(step), fast, slow);
     const seed = previousClose(step);
     const from = Number.isNaN(average) ? seed : average;
     return from + weight * (close(step) - from);
@@ -96,9 +102,12 @@ export const averages = {
     abbreviation: 'KAMA',
     ...OVERLAY,
     parameters: [
-      wilderPeriod(10),
-      ...ascending(period(2, 'Fast period', 1), emaPeriod(30, 'Slow period')),
+      period(10),
+      ...ascending(period(2, 'Fast period', 1), period(30, 'Slow period')),
     ],
+    // It forgets slowest without a trend, where its efficiency is near 1/√period.
+    warmUp: ([bars, fast, slow]) =>
+      bars + 12 / adaptiveWeight(1 / Math.sqrt(bars), fast, slow),
     build: adaptiveAverage,
   },
   hma: {

@@ -1,11 +1,7 @@
 import { ema } from '../parts';
-import { minus, percent, ratio, type Series } from '../series';
+import { minus, type Series } from '../series';
 import type { Definition } from '../types';
 import { AROUND_ZERO, ascending, emaPeriod, line, SIGNAL } from './fields';
-
-export function percentGap(fast: Series, slow: Series): Series {
-  return percent(ratio(minus(fast, slow), slow));
-}
 
 /** MACD and its kin: the gap between two EMAs, its signal line and a histogram. */
 export function convergence(

@@ -1,5 +1,12 @@
-import { AO, CoppockCurve, DPO, KST, MOM, ROC } from 'trading-signals';
-import { change, ema, percentChange, sma } from '../parts';
+import { AO, CoppockCurve, DPO, MOM, ROC } from 'trading-signals';
+import {
+  change,
+  ema,
+  percentChange,
+  percentGap,
+  sma,
+  weightedSum,
+} from '../parts';
 import {
   candle,
   close,
@@ -9,10 +16,11 @@ import {
   percent,
   ratio,
   recurrence,
+  shared,
   type Series,
 } from '../series';
 import type { Family } from '../types';
-import { convergence, percentGap } from './convergence';
+import { convergence } from './convergence';
 import {
   AROUND_ZERO,
   ascending,
@@ -104,12 +112,12 @@ export const momentum = {
       period(9, 'Signal period', 1),
     ],
     lines: [line('value', 'KST'), SIGNAL],
-    build: ([roc1, roc2, roc3, roc4, sma1, sma2, sma3, sma4, signalBars]) => {
-      const value = feed(
-        close,
-        new KST({ roc1, roc2, roc3, roc4, sma1, sma2, sma3, sma4 }),
+    build: periods => {
+      const rates = [0, 1, 2, 3].map(at =>
+        sma(percentChange(close, periods[at]), periods[at + 4]),
       );
-      return { value, signal: sma(value, signalBars) };
+      const value = shared(weightedSum(rates, [1, 2, 3, 4]));
+      return { value, signal: sma(value, periods[8]) };
     },
   },
   momentum: {

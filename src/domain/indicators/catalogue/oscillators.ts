@@ -1,13 +1,29 @@
-import { BOP, CCI, CMO, UltimateOscillator } from 'trading-signals';
-import { change, donchian, placeWithin, rangeOf, sma, wilder } from '../parts';
+import { BOP, CCI, CMO, getTypicalPrice } from 'trading-signals';
+import {
+  barsAgo,
+  change,
+  donchian,
+  extremes,
+  placeWithin,
+  sma,
+  startingWith,
+  sum,
+  trueRange,
+  weightedSum,
+  width,
+  wilder,
+} from '../parts';
 import {
   candle,
   close,
   combine,
   feed,
+  low,
   map,
+  minus,
   percent,
   ratio,
+  shared,
   type Series,
 } from '../series';
 import type { Family } from '../types';
@@ -34,19 +50,34 @@ function rsi(bars: number): Series {
   const move = change(close);
   const gain = map(move, size => Math.max(size, 0));
   const travel = map(move, Math.abs);
-  return percent(ratio(wilder(gain, bars), wilder(travel, bars), 0.5));
+  return shared(percent(ratio(wilder(gain, bars), wilder(travel, bars), 0.5)));
 }
 
 function fastK(bars: number): Series {
-  return percent(placeWithin(close, donchian(bars)));
+  return shared(percent(placeWithin(close, donchian(bars))));
 }
 
 function startingTogether(k: Series, dBars: number): Record<string, Series> {
   const d = sma(k, dBars);
-  return {
-    k: combine(k, d, (value, signal) => (Number.isNaN(signal) ? NaN : value)),
-    d,
-  };
+  return { k: startingWith(k, d), d };
+}
+
+/** On flat bars the library divides one rounding error by another, and gives ±67. */
+function cci(bars: number): Series {
+  const spread = width(extremes(bars, map(candle, getTypicalPrice)));
+  return combine(feed(candle, new CCI(bars)), spread, (value, moved) =>
+    moved === 0 ? 0 : value,
+  );
+}
+
+function ultimate(periods: readonly number[]): Series {
+  const trueLow = combine(low, barsAgo(close, 1), Math.min);
+  const pressure = shared(minus(close, trueLow));
+  const range = shared(trueRange());
+  const shares = periods.map(bars =>
+    ratio(sum(pressure, bars), sum(range, bars), 0.5),
+  );
+  return map(weightedSum(shares, [4, 2, 1]), total => (100 * total) / 7);
 }
 
 export const oscillators = {
@@ -86,7 +117,7 @@ export const oscillators = {
     ],
     build: ([rsiBars, bars, smoothing, dBars]) => {
       const strength = rsi(rsiBars);
-      const raw = percent(placeWithin(strength, rangeOf(strength, bars)));
+      const raw = percent(placeWithin(strength, extremes(bars, strength)));
       const k = sma(raw, smoothing);
       return { k, d: sma(k, dBars) };
     },
@@ -104,7 +135,7 @@ export const oscillators = {
     abbreviation: 'CCI',
     guides: [-100, 100],
     parameters: [period(20)],
-    build: ([bars]) => feed(candle, new CCI(bars)),
+    build: ([bars]) => cci(bars),
   },
   cmo: {
     name: 'Chande Momentum Oscillator',
@@ -130,10 +161,6 @@ export const oscillators = {
       period(14, 'Medium period'),
       period(28, 'Long period'),
     ),
-    build: ([shortPeriod, mediumPeriod, longPeriod]) =>
-      feed(
-        candle,
-        new UltimateOscillator({ shortPeriod, mediumPeriod, longPeriod }),
-      ),
+    build: ultimate,
   },
 } satisfies Family;

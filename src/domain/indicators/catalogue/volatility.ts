@@ -3,16 +3,16 @@ import {
   bollinger,
   donchian,
   emaFromFirstValue,
+  extremes,
   percentChange,
+  percentGap,
   placeWithin,
-  rangeOf,
   sma,
   sum,
   width,
 } from '../parts';
 import { close, high, low, map, minus, percent, ratio } from '../series';
 import type { Family } from '../types';
-import { percentGap } from './convergence';
 import { AROUND_ZERO, emaPeriod, factor, period, wilderPeriod } from './fields';
 
 const barRange = minus(high, low);
@@ -48,6 +48,7 @@ export const volatility = {
     abbreviation: 'StdDev',
     unit: 'price',
     parameters: [period(20)],
+    // Bands half a deviation either side of the mean are one deviation wide.
     build: ([bars]) => width(bollinger(bars, 0.5)),
   },
   chaikinVol: {
@@ -79,7 +80,7 @@ export const volatility = {
     abbreviation: 'UI',
     parameters: [{ ...period(14), warmUp: 2 }],
     build: ([bars]) => {
-      const drawdown = percentGap(close, rangeOf(close, bars).upper);
+      const drawdown = percentGap(close, extremes(bars, close).upper);
       const squared = map(drawdown, fall => fall * fall);
       return map(sma(squared, bars), Math.sqrt);
     },

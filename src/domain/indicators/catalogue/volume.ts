@@ -1,8 +1,8 @@
 import { AD, ADOSC, CMF, EMV, MFI } from 'trading-signals';
-import { change, ema, percentChange, runningTotal } from '../parts';
+import { change, ema, percentChange, percentGap, runningTotal } from '../parts';
 import { candle, close, combine, feed, volume } from '../series';
 import type { Family } from '../types';
-import { convergence, percentGap } from './convergence';
+import { convergence } from './convergence';
 import {
   AROUND_ZERO,
   ascending,

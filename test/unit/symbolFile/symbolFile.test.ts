@@ -1,0 +1,136 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import Papa from 'papaparse';
+import { LIMITS } from '../../../contracts/limits';
+import { readSymbolFile } from '../../../src/domain/symbolFile';
+import EXPECTED from '../../fixtures/imports/expected.json';
+
+const fixture = name =>
+  readFileSync(path.join(__dirname, '../../fixtures/imports', name), 'utf8');
+const resaved = options => text =>
+  Papa.unparse(Papa.parse(text, { delimiter: ',' }).data, options);
+
+const FORMS = {
+  'as exported': text => text,
+  'with semicolons': resaved({ delimiter: ';' }),
+  'with tabs': resaved({ delimiter: '\t' }),
+  'with every cell quoted': resaved({ quotes: true }),
+  'with a space after each comma': resaved({ delimiter: ', ', quotes: true }),
+  'with a sep= line': text => `sep=;\n${resaved({ delimiter: ';' })(text)}`,
+  'in lower case': text => text.toLowerCase(),
+  'in upper case': text => text.toUpperCase(),
+  'with empty rows': text => `\n${text.replace(/\r?\n/g, '\n\n,,,\n')}`,
+  'under a title': text => `My top picks\nExported 12 March, 2026\n\n${text}`,
+  'with a byte-order mark': text => `\ufeff${text}`,
+  'with CR line ends': text => text.replace(/\r?\n/g, '\r'),
+  'with CRLF line ends': text => text.replace(/\r?\n/g, '\r\n'),
+};
+
+describe.each(Object.keys(EXPECTED))('%s', name => {
+  test.each(Object.keys(FORMS))('%s', form => {
+    expect(readSymbolFile(FORMS[form](fixture(name))).symbols).toEqual(
+      EXPECTED[name],
+    );
+  });
+});
+
+test.each([
+  [
+    'fidelity_positions.csv',
+    ['SPAXX**', '-MRK260417C95', '999999ZZ9', 'Pending Activity'],
+  ],
+  [
+    'schwab_positions.csv',
+    ['LMT 04/17/2026 500.00 C', 'Cash & Cash Investments', 'Positions Total'],
+  ],
+  ['thinkorswim_watchlist.csv', ['/NQ', '.AMAT260417C190']],
+  ['tradingview_world.txt', ['COMEX:GC1!']],
+  ['tradingview_sections.txt', []],
+])(
+  '%s reports as skipped only entries of its symbol column',
+  (name, skipped) => {
+    expect(readSymbolFile(fixture(name)).skipped).toEqual(skipped);
+  },
+);
+
+test.each([
+  'CAT\nDE\nON',
+  'cat de on',
+  'Cat de on',
+  'Cat\nDe\nOn',
+  'cat\nDE\nON',
+  '$CAT; $DE\t$ON, CAT',
+  'CAT,DE\nON,CAT',
+  'CAT DE\nON CAT',
+  'ＣＡＴ，\u200bDE\u00a0ON',
+  "['CAT', 'DE', 'ON']",
+  '1. CAT\n2. DE\n3. ON',
+  '- CAT\n- DE\n- ON',
+  'Watchlist\nCAT\nDE\nON',
+  'Big Tech\nCAT, DE, ON',
+  'Top 10\nCAT\nDE\nON',
+  'MY TOP PICKS\nCAT\nDE\nON',
+  'swing trades\n\ncat\nde\non',
+  'Swing trades,,\nCAT,DE,ON',
+  '# all on hold\nCAT\nDE\nON',
+  'TECH\nTicker\nCAT\nDE\nON',
+  'Symbols: CAT, DE, ON',
+  'Symbols,,\nCAT,DE,ON',
+  'Tickers\nName;Symbol\nAa;CAT\nBb;DE\nCc;ON',
+  'Tickers,,\nName;Symbol\nAa;CAT\nBb;DE\nCc;ON',
+  'Ticker Symbol,Qty\nCAT,1\nDE\nON,3\nPrinted for account 12345678',
+  'Symbol,Qty\nCAT,1\nSymbol,Qty\nDE,2\n\nDate,Account,Symbol\n2026-03-12,Z1,ON',
+  'Symbol,Qty,Price\nCAT,1,2\nDE,1,2\nON,1,2\n\nAccount,Value\nZ12345678,900',
+  'Symbol,Note\n="CAT","two\nlines"\nDE,"a "big" one"\nON,5" disk',
+  'CAT,Caterpillar Inc,350.2\nDE,Deere,401.5\nON,Onsemi,48.3',
+  'Instrument,Last\nCAT,350.2\nDE,401.5\nON,48.3',
+  'Z12345678,CAT,10\nZ12345678,DE,20\nZ12345678,ON,30',
+])('%j is three symbols and nothing else', text => {
+  expect(readSymbolFile(text)).toEqual({
+    symbols: ['CAT', 'DE', 'ON'],
+    skipped: [],
+  });
+});
+
+test.each([
+  ['Tech\nCAT\nDE', ['Tech']],
+  ['/NQ\nCAT\nDE', ['/NQ']],
+  ['CAT\nPending Activity\nDE\nTotal', ['Pending Activity', 'Total']],
+  [
+    'Symbol,Qty\nCAT,1\n$$CASH_TX,5\nN/A,2\nUS0378331005,1\nDE,1',
+    ['$$CASH_TX', 'N/A', 'US0378331005'],
+  ],
+])('%j skips %j', (text, skipped) => {
+  expect(readSymbolFile(text)).toEqual({ symbols: ['CAT', 'DE'], skipped });
+});
+
+test.each([
+  ['PK\x03\x04\x14\x00', 'Save it as CSV'],
+  ['\ufffd\ufffd\x11\u0871\x1a\ufffd\x00\x00', 'Save it as CSV'],
+  ['C\x00A\x00T\x00', 'Save it as CSV'],
+  ['%PDF-1.7\n1 0 obj', 'Save it as CSV'],
+  ['<?xml version="1.0"?><Workbook>', 'Save it as CSV'],
+  ['', 'No symbols found'],
+  ['Symbol,Last\n', 'No symbols found'],
+  ['Remember to call the broker tomorrow.', 'No symbols found'],
+  ['CAT,NYSE,350.2\nON,NYSE,48.3', 'which column'],
+  ['CAT,BUY\nDE,BUY\nON,SELL', 'which column'],
+  ['Name,Qty\nApple,10\nTesla,5', 'which column'],
+  ['BIG TECH\nCAT\nDE', '“BIG TECH” could be a title or symbols'],
+  [
+    'Symbol,Name\nCAT,"Caterpillar\nDE,Deere',
+    'before “Caterpillar” is never closed',
+  ],
+])('%j is refused with “%s”', (text, message) => {
+  expect(() => readSymbolFile(text)).toThrow(message);
+});
+
+test('a file at the size limit is read, and a larger one is refused', () => {
+  const atLimit =
+    `Symbol,Note\n${`CAT,${'x'.repeat(95)}\n`.repeat(50_000)}DE,`.padEnd(
+      LIMITS.importBytes,
+      'x',
+    );
+  expect(readSymbolFile(atLimit).symbols).toEqual(['CAT', 'DE']);
+  expect(() => readSymbolFile(`${atLimit}x`)).toThrow('over 5 MB');
+});
