@@ -1,4 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { z } from 'zod';
 import type { User } from '../api/accounts/Accounts';
@@ -22,6 +26,9 @@ export const accountSlice = createSlice({
 });
 
 export const { userChanged } = accountSlice.actions;
+
+/** Slices drop what they hold for this uid. */
+export const accountDeleted = createAction<string>('account/deleted');
 
 export const selectUser = (state: RootState): User | null => state.account.user;
 

@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import { useSignIn, type SignInGoal } from '../../hooks/auth/useSignIn';
 import { useServices } from '../../hooks/useRuntime';
 import { layouts } from '../../theme';
-import Button from '../common/Button';
 import ErrorText from '../common/ErrorText';
+import Loading from '../common/Loading';
 import Text from '../common/Text';
 
 type Props = { goal: SignInGoal };
 
 export default function ProviderButtons({ goal }: Props): ReactElement {
-  const { accounts } = useServices();
+  const { accounts, SignInButton } = useServices();
   const signIn = useSignIn(goal);
   return (
     <>
@@ -22,14 +22,17 @@ export default function ProviderButtons({ goal }: Props): ReactElement {
         <View style={[layouts.fill, layouts.ruleAbove]} />
       </View>
       <ErrorText message={signIn.error?.message} />
-      {accounts.providers.map(provider => (
-        <Button
-          key={provider}
-          kind="secondary"
-          label={`Continue with ${provider}`}
-          onPress={() => signIn.mutate({ provider })}
-        />
-      ))}
+      {signIn.isPending ? (
+        <Loading label="Signing in" />
+      ) : (
+        accounts.providers.map(provider => (
+          <SignInButton
+            key={provider}
+            provider={provider}
+            onPress={() => signIn.mutate({ provider })}
+          />
+        ))
+      )}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { createContext, use, useEffect } from 'react';
 
 /** Notes that a task is under way. Returns how to note its end. */
-type BeginTask = () => () => void;
+export type BeginTask = () => () => void;
 
 export const ResumeContext = createContext<BeginTask | null>(null);
 

@@ -1,0 +1,45 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { countOf } from '../../domain/format';
+import { PASSCODE } from '../../domain/passcode';
+import { useCountdown } from '../../hooks/useCountdown';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectLock } from '../../store/lock/lockSlice';
+import { tryPasscode } from '../../store/lock/passcodeTries';
+import PasscodePad from './PasscodePad';
+
+type Props = Omit<ComponentProps<typeof PasscodePad>, 'onEnter'> & {
+  onRight: () => void;
+};
+
+function warningFor(wrongTries: number, wait: number): string | undefined {
+  const left = PASSCODE.wrongTries - wrongTries;
+  if (wait > 0) {
+    return `Too many tries. Wait ${wait} s.`;
+  }
+  return wrongTries > 0 && left > 0
+    ? `Wrong passcode. ${countOf(left, 'attempt')} left.`
+    : undefined;
+}
+
+/** Asks for the present passcode. Wherever it is asked, wrong tries share one count. */
+export default function PasscodeCheck({
+  onRight,
+  ...pad
+}: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const { saved, waitUntil } = useAppSelector(selectLock);
+  const wait = useCountdown(waitUntil);
+  return (
+    <PasscodePad
+      {...pad}
+      digits={saved?.digits ?? PASSCODE.fewestDigits}
+      disabled={wait > 0}
+      error={warningFor(saved?.wrongTries ?? 0, wait) ?? pad.error}
+      onEnter={typed => {
+        if (dispatch(tryPasscode(typed))) {
+          onRight();
+        }
+      }}
+    />
+  );
+}
