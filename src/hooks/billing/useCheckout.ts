@@ -1,0 +1,40 @@
+import { useMutation } from '@tanstack/react-query';
+import { receiptReceived } from '../../store/purchaseSlice';
+import { useResumeAfterUnlock } from '../lock/useResumeAfterUnlock';
+import { useServices } from '../useRuntime';
+import { useAppDispatch } from '../useStore';
+
+type Errand = 'buy' | 'restore';
+
+/** How a visit to the store ended, when it brought no receipt and the user did not cancel. */
+export type Setback =
+  'deferred' | 'not-found' | 'buy-failed' | 'restore-failed';
+
+type Checkout = {
+  start: (errand: Errand) => void;
+  underWay: Errand | null;
+  setback: Setback | null;
+};
+
+/** Fetches a receipt from the store. Having it checked is background work. */
+export function useCheckout(): Checkout {
+  const { billing } = useServices();
+  const dispatch = useAppDispatch();
+  const visit = useMutation({
+    async mutationFn(errand: Errand): Promise<Setback | null> {
+      const outcome = await billing[errand]();
+      if (typeof outcome === 'object') {
+        dispatch(receiptReceived(outcome));
+        return null;
+      }
+      return outcome === 'cancelled' ? null : outcome;
+    },
+  });
+  useResumeAfterUnlock(visit.isPending);
+
+  return {
+    start: visit.mutate,
+    underWay: visit.isPending ? visit.variables : null,
+    setback: visit.isError ? `${visit.variables}-failed` : (visit.data ?? null),
+  };
+}

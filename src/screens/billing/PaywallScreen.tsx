@@ -1,0 +1,62 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import BuyButton from '../../components/billing/BuyButton';
+import PaywallPitch from '../../components/billing/PaywallPitch';
+import PlanTable from '../../components/billing/PlanTable';
+import PurchaseNotice from '../../components/billing/PurchaseNotice';
+import PurchaseTerms from '../../components/billing/PurchaseTerms';
+import Button from '../../components/common/Button';
+import Header from '../../components/common/Header';
+import Page from '../../components/common/Page';
+import { useCheckout } from '../../hooks/billing/useCheckout';
+import { useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectStanding } from '../../store/purchaseSlice';
+import { showToast } from '../../utils/showToast';
+
+export default function PaywallScreen({
+  navigation,
+  route,
+}: ScreenProps<'Paywall'>): ReactElement {
+  const standing = useAppSelector(selectStanding);
+  const { start, underWay, setback } = useCheckout();
+  const hasOrdered = ['unchecked', 'pending', 'paid'].includes(standing);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (standing === 'paid') {
+        showToast('The full version is unlocked.');
+        navigation.goBack();
+      }
+    }, [navigation, standing]),
+  );
+
+  return (
+    <Page
+      header={<Header title="Full version" />}
+      footer={
+        <>
+          <PurchaseNotice setback={setback} />
+          {!hasOrdered && (
+            <BuyButton
+              busy={underWay === 'buy'}
+              disabled={underWay !== null}
+              onPress={() => start('buy')}
+            />
+          )}
+          <Button
+            kind="quiet"
+            label="Restore purchase"
+            busy={underWay === 'restore'}
+            disabled={underWay !== null}
+            onPress={() => start('restore')}
+          />
+        </>
+      }
+    >
+      <PaywallPitch limit={route.params?.limit} />
+      <PlanTable />
+      <PurchaseTerms />
+    </Page>
+  );
+}
