@@ -29,7 +29,7 @@ export function forEachRow(
   // A delimiter ends every line: without one, papaparse searches the rest of
   // the file for it after each quoted cell. It also allows no space before a quote.
   const prepared = `${text}\n`
-    .replace(/\n+/g, `${delimiter}\n`)
+    .replace(/\n(\n?)\n*/g, `${delimiter}\n$1`)
     .replace(/([,;\t|\n]) +"/g, '$1"');
   Papa.parse<string[]>(prepared, {
     delimiter,
@@ -77,16 +77,14 @@ export function symbolColumn(text: string): string[] | null {
     if (!table) {
       return;
     }
+    const entry = cells[table.column] ?? '';
     const fullWidth = cells.length > table.width;
-    interrupted = filled < 2 || (interrupted && !fullWidth);
-    const entry = cells[table.column];
-    if (!entry || entry === table.heading) {
-      return;
-    }
+    const bareSymbol = filled === 1 && fullWidth && symbolOf(entry) === entry;
+    interrupted = filled < 2 ? !bareSymbol : interrupted && !fullWidth;
     if (
-      !interrupted ||
-      looksLikeTicker(entry) ||
-      (fullWidth && symbolOf(entry) === entry)
+      entry &&
+      entry !== table.heading &&
+      (!interrupted || looksLikeTicker(entry))
     ) {
       entries.push(entry);
     }

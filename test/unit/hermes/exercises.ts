@@ -1,0 +1,131 @@
+import { readAmount } from '../../../src/domain/amount';
+import { priceTickFormat } from '../../../src/domain/chart/axisText';
+import { frameOf } from '../../../src/domain/chart/frame';
+import { levelMarksOf } from '../../../src/domain/chart/levelMarks';
+import { candlePaths, linePath } from '../../../src/domain/chart/paths';
+import { createScale, ticksOf } from '../../../src/domain/chart/scale';
+import { timeMarksOf } from '../../../src/domain/chart/timeAxis';
+import { layOutTimeline } from '../../../src/domain/chart/timeline';
+import { pan, zoom } from '../../../src/domain/chart/viewport';
+import { levelsOf } from '../../../src/domain/fibonacci';
+import {
+  formatPercent,
+  formatPrice,
+  formatVolume,
+  plainPrice,
+} from '../../../src/domain/format';
+import { computeIndicator, INDICATORS } from '../../../src/domain/indicators';
+import { searchIndicators } from '../../../src/domain/indicators/search';
+import { listToCsv } from '../../../src/domain/listCsv';
+import {
+  describeSpan,
+  fetchDateOf,
+  windowOf,
+} from '../../../src/domain/ranges';
+import { findSwing, warningAbout } from '../../../src/domain/swing';
+import { readSymbolFile } from '../../../src/domain/symbolFile';
+import { readTypedSymbols } from '../../../src/domain/symbolText';
+import { exchangeDate, formatBarTime } from '../../../src/domain/time';
+import { planAsNote, planFormSchema } from '../../../src/domain/tradePlan';
+
+const RANGES = ['5D', '1M', '6M', 'YTD', '5Y', 'MAX'];
+const WINDOW = { start: 300, end: 600 };
+
+function drawChart(bars, log) {
+  const frame = frameOf(360, 300, 46, true);
+  const viewport = pan(zoom(null, WINDOW, 1.7, 0.8), WINDOW, 0.1);
+  const timeline = layOutTimeline(bars, viewport, frame.plotWidth);
+  const scale = createScale(timeline, frame.priceStrip, log);
+  const plot = { timeline, scale, density: 3 };
+  const swing = findSwing(bars, WINDOW, 'up');
+  const ticks = ticksOf(scale);
+  return [
+    candlePaths(plot),
+    linePath(plot, index => bars[index].close),
+    levelMarksOf(plot, swing, levelsOf(swing), { decimals: 2 }),
+    timeMarksOf(timeline),
+    ticks.map(priceTickFormat(ticks, log)),
+  ];
+}
+
+/** Each runs in Node and in Hermes, on the same bars and files. */
+export const EXERCISES = {
+  indicators: ({ bars }) =>
+    Promise.all(
+      INDICATORS.map(async ({ id }) => ({
+        id,
+        fresh: await computeIndicator(id, bars.slice(0, 120)),
+        ticked: await computeIndicator(id, [
+          ...bars.slice(0, 119),
+          bars[130],
+          bars[131],
+        ]),
+      })),
+    ),
+  'indicator search': () =>
+    ['', 'rsi', '%b', 'bolinger'].map(text =>
+      searchIndicators(text).map(({ id }) => id),
+    ),
+  'import and export': ({ files }) => [
+    files.map(readSymbolFile),
+    readTypedSymbols('ＣＡＴ，bf.b BF/B TSX: T ???'),
+    listToCsv([
+      {
+        symbol: 'CAT',
+        companyName: '=A1, "B"',
+        exchange: 'NYSE',
+        sector: null,
+      },
+    ]),
+  ],
+  'swings and levels': ({ bars }) =>
+    ['up', 'down'].map(trend => {
+      const swing = findSwing(bars, WINDOW, trend);
+      return [swing, levelsOf(swing, true), warningAbout(swing)];
+    }),
+  'ranges and dates': ({ bars }) => {
+    const last = bars[bars.length - 1];
+    return [
+      formatBarTime({ time: last.time, utcOffset: -300 }),
+      ...[...RANGES, { from: '1972-08-25', to: '2024-02-29' }].map(span => [
+        describeSpan(span),
+        fetchDateOf(span, last.time, 300),
+        windowOf(span, bars, exchangeDate(last)),
+      ]),
+    ];
+  },
+  figures: () =>
+    [1.005, 2.5, -0.001, 0.000012345, 999999, 1234567.891, 3e12, null].map(
+      value => [
+        formatPrice(value, 2),
+        plainPrice(value, 4),
+        formatPercent(value),
+        formatVolume(value),
+      ],
+    ),
+  'trade plans': () => {
+    const form = {
+      side: 'long',
+      entry: '138,20',
+      stop: '121.40',
+      target: '200',
+      risk: '$250',
+    };
+    return [
+      planAsNote(planFormSchema.parse(form), 2, '2 Jan 2025'),
+      planFormSchema.safeParse({ ...form, side: 'short' }).error.issues,
+      readAmount('1.234,50', 'money'),
+    ];
+  },
+  'chart geometry': ({ bars }) => [
+    drawChart(bars, false),
+    drawChart(bars, true),
+  ],
+};
+
+/** As JSON, to 13 digits: engines may round logarithms and powers differently. */
+export async function resultOf(name, input) {
+  return JSON.stringify(await EXERCISES[name](input), (_, value) =>
+    typeof value === 'number' ? Number(value.toPrecision(13)) : value,
+  );
+}
