@@ -11,6 +11,9 @@ import type { PagePlace, WebPageProps } from './WebPageProps';
 /** Pages fill frames of their own through these. Neither fetches anything. */
 const EMPTY_FRAMES = ['about:blank', 'about:srcdoc'];
 
+/** By default iOS turns phone numbers into links that dial. */
+const NO_DETECTORS: WebViewProps['dataDetectorTypes'] = ['none'];
+
 type Source = { uri: string; method?: 'GET' };
 
 export default function GuardedWebView({
@@ -115,7 +118,7 @@ export default function GuardedWebView({
       allowFileAccess={false}
       allowFileAccessFromFileURLs={false}
       allowUniversalAccessFromFileURLs={false}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={NO_DETECTORS}
       allowsBackForwardNavigationGestures
       allowsInlineMediaPlayback
       renderLoading={() => <></>}

@@ -5,7 +5,8 @@ import { failedWith } from '../api/RequestError';
 import { socialKey } from '../api/social/queryKeys';
 import { messageOf } from '../utils/messageOf';
 import { showToast } from '../utils/showToast';
-import { linkAwaited, selectUid } from './socialSlice';
+import { linkAwaited } from './socialSlice';
+import { selectUid } from './userData/owners';
 import type { AppThunk } from './store';
 
 export const openSocialSignIn =

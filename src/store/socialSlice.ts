@@ -10,9 +10,10 @@ import {
   subjectSchema,
   type Subject,
 } from '../domain/social/compose';
-import { accountDeleted, selectUser } from './accountSlice';
+import { accountDeleted } from './accountSlice';
 import { deviceErased } from './lock/deviceErased';
 import type { RootState } from './store';
+import { selectUid } from './userData/owners';
 
 const draftSchema = z.object({
   /** Lasts until the draft is posted, so that the server can tell a retry from a new post. */
@@ -118,9 +119,6 @@ export const {
   authorShown,
   linkAwaited,
 } = socialSlice.actions;
-
-export const selectUid = (state: RootState): string | undefined =>
-  selectUser(state)?.uid;
 
 export const selectDrafts = (state: RootState): Draft[] =>
   state.social.drafts[selectUid(state) ?? ''] ?? NO_DRAFTS;

@@ -61,7 +61,10 @@ export function spansOf(html: string): Span[] {
         breaks = 2;
       }
     },
-    ontext: write,
+    ontext(text) {
+      // A line end between two tags is only the markup's layout.
+      write(text.trim() === '' ? text.replace(/\n/g, '') : text);
+    },
     onclosetag(name) {
       if (open.pop()?.cut) {
         write('…');

@@ -1,7 +1,7 @@
 /** What an account reads may be private, so each has its own cache. */
 export function socialKey(
-  uid: string | undefined,
+  uid: string | null,
   ...resource: [] | ['link'] | ['posts' | 'thread', string?]
 ): unknown[] {
-  return ['social', uid ?? null, ...resource];
+  return ['social', uid, ...resource];
 }

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import type { Author } from '../../../contracts/social';
 import { useMemberAction } from '../../hooks/feed/useMemberAction';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { authorHidden, selectUid } from '../../store/socialSlice';
+import { authorHidden } from '../../store/socialSlice';
+import { selectUid } from '../../store/userData/owners';
 import { showToast } from '../../utils/showToast';
 import ConfirmSheet from '../common/ConfirmSheet';
 
@@ -16,7 +17,7 @@ export default function BlockSheet({
   const uid = useAppSelector(selectUid);
   const block = useMemberAction(async social => {
     await social.setBlocked(id, true);
-    dispatch(authorHidden({ id, handle, blockedBy: uid ?? null }));
+    dispatch(authorHidden({ id, handle, blockedBy: uid }));
     showToast(`@${handle} is blocked.`);
     onClose();
   });

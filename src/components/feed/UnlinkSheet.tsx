@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { socialKey } from '../../api/social/queryKeys';
 import { useMemberAction } from '../../hooks/feed/useMemberAction';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectUid } from '../../store/socialSlice';
+import { selectUid } from '../../store/userData/owners';
 import { showToast } from '../../utils/showToast';
 import ConfirmSheet from '../common/ConfirmSheet';
 

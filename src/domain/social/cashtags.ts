@@ -3,7 +3,7 @@ import { normalizeSymbol } from '../../../contracts/symbol';
 
 // `$100` and `$5.5B` are sums, so a symbol that starts with a digit needs its exchange.
 const CASHTAG =
-  /((?<![\w$/=])\$(?:\^?[a-z][a-z0-9&]*(?:[./-][a-z]{1,2}|-usd){0,2}(?:=[a-z])?|\d{4,6}\.[a-z]{1,2})(?![\p{L}\d_]))/iu;
+  /((?<![\w$])\$(?:\^?[a-z][a-z0-9&]*(?:[./-][a-z]{1,2}|-usd){0,2}(?:=[a-z])?|\d{4,6}\.[a-z]{1,2})(?![\p{L}\d_]))/iu;
 
 export type RichSpan = Span | { kind: 'symbol'; text: string; symbol: string };
 
@@ -24,7 +24,7 @@ export function markSymbols(spans: readonly Span[]): RichSpan[] {
 }
 
 export function symbolsIn(text: string): string[] {
-  return splitText(text).flatMap(span =>
+  return splitText(text.replace(/https?:\/\/\S+/gi, '')).flatMap(span =>
     span.kind === 'symbol' ? [span.symbol] : [],
   );
 }

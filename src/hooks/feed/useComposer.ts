@@ -10,8 +10,8 @@ import {
   draftRemoved,
   draftTyped,
   selectDrafts,
-  selectUid,
 } from '../../store/socialSlice';
+import { selectUid } from '../../store/userData/owners';
 import { showToast } from '../../utils/showToast';
 import { useServices } from '../useRuntime';
 import { useAppDispatch, useAppSelector } from '../useStore';

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { openSocialSignIn } from '../../store/socialLinking';
-import { selectUid } from '../../store/socialSlice';
+import { selectUid } from '../../store/userData/owners';
 import { showToast } from '../../utils/showToast';
 import { useResumeAfterUnlock } from '../lock/useResumeAfterUnlock';
 import { useAppDispatch, useAppSelector } from '../useStore';
@@ -13,7 +13,7 @@ export function useLinkAccount(): LinkAccount {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const inView = useIsFocused();
-  const signedIn = useAppSelector(selectUid) !== undefined;
+  const signedIn = useAppSelector(selectUid) !== null;
   const awaited = useAppSelector(state => state.social.awaitedLink !== null);
   const { mutate, isIdle, isPending } = useMutation({
     mutationFn: () => dispatch(openSocialSignIn()),

@@ -6,7 +6,7 @@ import {
 import { failedWith } from '../../api/RequestError';
 import { socialKey } from '../../api/social/queryKeys';
 import type { Social } from '../../api/social/Social';
-import { selectUid } from '../../store/socialSlice';
+import { selectUid } from '../../store/userData/owners';
 import { useServices } from '../useRuntime';
 import { useAppSelector } from '../useStore';
 

@@ -14,7 +14,7 @@ import type {
 } from '../../../contracts/social';
 import { socialKey } from '../../api/social/queryKeys';
 import { MINUTE } from '../../domain/time';
-import { selectUid } from '../../store/socialSlice';
+import { selectUid } from '../../store/userData/owners';
 import { showToast } from '../../utils/showToast';
 import { useServices } from '../useRuntime';
 import { useAppSelector } from '../useStore';

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { SocialLink } from '../../../contracts/social';
 import { socialKey } from '../../api/social/queryKeys';
 import { MINUTE } from '../../domain/time';
-import { selectUid } from '../../store/socialSlice';
+import { selectUid } from '../../store/userData/owners';
 import { useServices } from '../useRuntime';
 import { useAppSelector } from '../useStore';
 
@@ -21,12 +21,12 @@ export function useSocialLink(): LinkState {
   const { data, error, refetch } = useQuery({
     queryKey: socialKey(uid, 'link'),
     queryFn: social.link,
-    enabled: uid !== undefined,
+    enabled: uid !== null,
     networkMode: 'offlineFirst',
     staleTime: 5 * MINUTE,
   });
   return {
-    link: uid === undefined ? { status: 'unlinked' } : data,
+    link: uid === null ? { status: 'unlinked' } : data,
     mayWrite: data ? data.status === 'linked' : error !== null,
     error,
     retry: refetch,

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Thread } from '../../../contracts/social';
 import { socialKey } from '../../api/social/queryKeys';
-import { selectUid } from '../../store/socialSlice';
+import { selectUid } from '../../store/userData/owners';
 import { useServices } from '../useRuntime';
 import { useAppSelector } from '../useStore';
 
