@@ -43,6 +43,11 @@ export function formatPrice(price: Figure, minimum: number): string {
   return formatNumber(price, priceDecimals(price ?? 0, minimum));
 }
 
+/** A price as it goes into a text field, with no separators to misread. */
+export function plainPrice(price: number, minimum: number): string {
+  return formatPrice(price, minimum).replaceAll(',', '');
+}
+
 /** A change takes the places of the price that it belongs to. */
 export function formatChange(
   change: Figure,

@@ -59,6 +59,18 @@ export function firstDateOf(span: Span, today: string): string | null {
     .format(ISO_DATE);
 }
 
+/** `date`, or earlier if that is what it takes to hold the bars at these times. */
+export function dateHolding(
+  date: string | null,
+  times: readonly number[],
+): string | null {
+  // A bar's exchange date is at most a day before its UTC date.
+  return (
+    date &&
+    [date, ...times.map(time => exchangeDate({ time: time - DAY }))].sort()[0]
+  );
+}
+
 /** Where to fetch from so that `warmUp` bars come before the span. */
 export function fetchDateOf(
   span: Span,
@@ -91,6 +103,12 @@ function startOfLastDays(bars: readonly Bar[], days: number): number {
 /** The index of the first bar at or after `time`. */
 export function indexAtTime(bars: readonly Bar[], time: number): number {
   return byTime.left(bars, time);
+}
+
+/** The index of the bar at exactly `time`, or -1. */
+export function indexOfTime(bars: readonly Bar[], time: number): number {
+  const index = indexAtTime(bars, time);
+  return bars[index]?.time === time ? index : -1;
 }
 
 export function windowOf(

@@ -1,6 +1,7 @@
 import type { Quote } from '../../contracts/market';
 import type { Bar } from './bar';
 import { reachesBackTo, withQuote, type History } from './history';
+import { regularPrice } from './quote';
 import {
   firstDateOf,
   tradingDayOf,
@@ -16,6 +17,9 @@ export type Series = {
   window: BarWindow;
   /** How many bars of the range were left out as stray prints. */
   strayCount: number;
+  /** The latest price, as this interval sees it: daily bars know no extended hours. */
+  price: number;
+  live: boolean;
 };
 
 /** Null when the history does not reach back far enough to show the whole range. */
@@ -32,10 +36,11 @@ export function seriesOf(
     return null;
   }
   const { quote, live } = latest;
-  const bars =
-    quote && (live || quote.fetchedAt > history.fetchedAt)
-      ? withQuote(history, quote)
-      : history.bars;
+  const newer =
+    quote && (live || quote.fetchedAt > history.fetchedAt) ? quote : undefined;
+  const bars = newer ? withQuote(history, newer) : history.bars;
+  const quoted =
+    newer && (history.interval === '1d' ? regularPrice(newer) : newer.price);
   const window = windowOf(span, bars, today);
   const first = bars[window.start];
   const strays = history.strayTimes.filter(
@@ -44,5 +49,11 @@ export function seriesOf(
       wallTime({ time, utcOffset: first.utcOffset }) >=
         tradingDayOf(first) * DAY,
   );
-  return { bars, window, strayCount: strays.length };
+  return {
+    bars,
+    window,
+    strayCount: strays.length,
+    price: quoted ?? bars.at(-1)?.close ?? NaN,
+    live,
+  };
 }

@@ -17,12 +17,12 @@ export function wallTime({ time, utcOffset = 0 }: Moment): number {
   return time + utcOffset * MINUTE;
 }
 
-export function exchangeClock(moment: Moment): Dayjs {
-  return dayjs.utc(wallTime(moment));
+export function exchangeDate(moment: Moment): string {
+  return new Date(wallTime(moment)).toISOString().slice(0, 10);
 }
 
-export function exchangeDate(moment: Moment): string {
-  return exchangeClock(moment).format(ISO_DATE);
+export function localDate(time: number): string {
+  return dayjs(time).format(ISO_DATE);
 }
 
 export function calendarDay(date: string): Dayjs {
@@ -35,9 +35,9 @@ export function formatDate(date: string): string {
 
 /** A daily bar has no offset, and shows no time of day. */
 export function formatBarTime(bar: Moment): string {
-  return exchangeClock(bar).format(
-    bar.utcOffset === undefined ? READABLE_DATE : 'D MMM HH:mm',
-  );
+  return dayjs
+    .utc(wallTime(bar))
+    .format(bar.utcOffset === undefined ? READABLE_DATE : 'D MMM HH:mm');
 }
 
 /** On the phone's own clock, with as much of the date as it takes. */

@@ -5,6 +5,8 @@ export const colors = {
   raised: '#191B22',
   border: '#2A2D33',
   grid: '#17191D',
+  levelLine: 'rgba(197, 208, 212, 0.45)',
+  labelBacking: 'rgba(10, 10, 10, 0.72)',
   scrim: 'rgba(0, 0, 0, 0.66)',
   clear: 'transparent',
 

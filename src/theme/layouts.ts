@@ -9,6 +9,7 @@ export const layouts = StyleSheet.create({
   wrap: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    maxWidth: '100%',
     alignItems: 'center',
     columnGap: space.sm,
   },

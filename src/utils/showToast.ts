@@ -1,4 +1,3 @@
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import type { Action } from './action';
 
@@ -10,7 +9,6 @@ export function showToast(message: string, action?: Action): void {
       action.onPress();
     },
   };
-  AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     text1: message,
     visibilityTime: action ? 7000 : 4000,

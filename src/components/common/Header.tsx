@@ -11,6 +11,7 @@ type Props = {
   subtitle?: string;
   /** A tab's header: a large title, and no way back. */
   large?: boolean;
+  onBack?: () => void;
   /** Buttons on the right. */
   children?: ReactNode;
 };
@@ -19,6 +20,7 @@ export default function Header({
   title,
   subtitle,
   large,
+  onBack,
   children,
 }: Props): ReactElement {
   const navigation = useNavigation();
@@ -29,7 +31,7 @@ export default function Header({
           bare
           icon={ArrowLeft}
           label="Back"
-          onPress={navigation.goBack}
+          onPress={onBack ?? navigation.goBack}
         />
       )}
       <View style={layouts.fill}>

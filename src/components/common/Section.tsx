@@ -5,10 +5,16 @@ import type { Action } from '../../utils/action';
 import Button from './Button';
 import Text from './Text';
 
-type Props = { title: string; action?: Action; children: ReactNode };
+type Props = {
+  title: string;
+  aside?: string;
+  action?: Action;
+  children: ReactNode;
+};
 
 export default function Section({
   title,
+  aside,
   action,
   children,
 }: Props): ReactElement {
@@ -18,6 +24,11 @@ export default function Section({
         <Text role="heading" variant="section" style={layouts.fill}>
           {title}
         </Text>
+        {aside ? (
+          <Text variant="caption" tone="muted">
+            {aside}
+          </Text>
+        ) : null}
         {action && <Button kind="quiet" style={styles.action} {...action} />}
       </View>
       {children}

@@ -1,19 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { colors, corner } from '../../theme';
-import Banner from './Banner';
+import ToastMessage from './ToastMessage';
 
 const ABOVE_TAB_BAR = 72;
 
 const config: ToastConfig = {
   info: ({ text1 = '', props, isVisible }) =>
-    isVisible && (
-      <View testID="toast" style={styles.toast}>
-        <Banner title={text1} action={props.action} />
-      </View>
-    ),
+    isVisible && <ToastMessage title={text1} action={props.action} />,
 };
 
 export default function ToastHost(): ReactElement {
@@ -27,12 +21,3 @@ export default function ToastHost(): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  toast: {
-    width: '92%',
-    maxWidth: 520,
-    borderRadius: corner.md,
-    backgroundColor: colors.raised,
-  },
-});

@@ -1,6 +1,12 @@
 import { useMemo } from 'react';
-import { msUntilOutdated } from '../../domain/history';
-import { fetchDateOf, intervalOf, type Span } from '../../domain/ranges';
+import type { Handles } from '../../domain/handles';
+import { msUntilOutdated, reachesBackTo } from '../../domain/history';
+import {
+  dateHolding,
+  fetchDateOf,
+  intervalOf,
+  type Span,
+} from '../../domain/ranges';
 import { seriesOf, type Series } from '../../domain/series';
 import { useServices } from '../useRuntime';
 import { useHistory, type HistoryState } from './useHistory';
@@ -11,31 +17,45 @@ const GRACE_MS = 75_000;
 
 export type SeriesState = Omit<HistoryState, 'history'> & {
   series: Series | null;
+  /** Whether the bars reach back as far as `warmUp` asked, or to the symbol's first. */
+  warmedUp: boolean;
   /** When the bars were fetched, if they may be out of date by now. */
   outdatedAsOf: string | null;
 };
 
+type Needs = { warmUp?: number; handles?: Handles };
+
 /** A symbol's bars for a range, following its live quote. */
-export function useSeries(symbol: string, span: Span, warmUp = 0): SeriesState {
+export function useSeries(
+  symbol: string,
+  span: Span,
+  { warmUp = 0, handles }: Needs = {},
+): SeriesState {
   const now = useServices().marketClock();
+  const handleTimes = Object.values(handles ?? {}) as number[];
+  const from = dateHolding(fetchDateOf(span, now, warmUp), handleTimes);
   const { history, error, retry } = useHistory({
     symbol,
     interval: intervalOf(span),
-    from: fetchDateOf(span, now, warmUp),
+    from,
   });
   const latest = useQuote(symbol);
+
+  const usable =
+    history && reachesBackTo(history, dateHolding(history.from, handleTimes))
+      ? history
+      : undefined;
   const series = useMemo(
-    () => (history ? seriesOf(history, span, latest) : null),
-    [history, span, latest],
+    () => (usable ? seriesOf(usable, span, latest) : null),
+    [usable, span, latest],
   );
   const outdated =
-    history &&
-    series &&
-    msUntilOutdated(history, now) < (error ? 0 : -GRACE_MS);
+    usable && series && msUntilOutdated(usable, now) < (error ? 0 : -GRACE_MS);
   return {
     series,
     error,
     retry,
-    outdatedAsOf: outdated ? history.fetchedAt : null,
+    warmedUp: usable !== undefined && reachesBackTo(usable, from),
+    outdatedAsOf: outdated ? usable.fetchedAt : null,
   };
 }

@@ -1,0 +1,76 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {
+  useDeferredValue,
+  useState,
+  type ComponentProps,
+  type ReactElement,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { calendarDay } from '../../domain/time';
+import { layouts, space } from '../../theme';
+import Card from '../common/Card';
+import Chip from '../common/Chip';
+import RoundButton from '../common/RoundButton';
+import MonthGrid from './MonthGrid';
+import MonthJumpSheet from './MonthJumpSheet';
+
+type Props = ComponentProps<typeof MonthGrid> & {
+  onMonth: (month: string) => void;
+};
+
+export default function DatePicker({
+  month,
+  onMonth,
+  ...grid
+}: Props): ReactElement {
+  const [jumping, setJumping] = useState(false);
+  // The calendar library loads after the screen has opened.
+  const gridMonth = useDeferredValue<string | null>(month, null);
+  const step = (months: number): void =>
+    onMonth(calendarDay(month).add(months, 'month').format('YYYY-MM'));
+  const name = calendarDay(month).format('MMMM YYYY');
+
+  return (
+    <Card flush style={styles.card}>
+      <View style={[layouts.row, styles.heading]}>
+        <RoundButton
+          bare
+          icon={ChevronLeft}
+          label="Previous month"
+          onPress={() => step(-1)}
+        />
+        <Chip
+          icon={ChevronDown}
+          label={name}
+          aria-label={`${name}. Go to another year`}
+          onPress={() => setJumping(true)}
+        />
+        <RoundButton
+          bare
+          icon={ChevronRight}
+          label="Next month"
+          disabled={grid.today.startsWith(month)}
+          onPress={() => step(1)}
+        />
+      </View>
+      {gridMonth && <MonthGrid {...grid} month={gridMonth} />}
+      {jumping && (
+        <MonthJumpSheet
+          latestYear={calendarDay(grid.today).year()}
+          onClose={() => setJumping(false)}
+          onPick={picked => {
+            setJumping(false);
+            onMonth(picked);
+          }}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: space.sm },
+  heading: { justifyContent: 'space-between', padding: space.xs },
+});

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { pointOf } from '../../domain/chart/levelMarks';
+import { clamp } from '../../domain/chart/viewport';
+import type { Swing } from '../../domain/swing';
+import type { HandleDrag } from '../../hooks/chart/useHandleDrag';
+import type { MainChart } from '../../hooks/chart/useMainChart';
+import { useContentWidth } from '../../hooks/useContentWidth';
+import { colors, corner } from '../../theme';
+import ChartPlaceholder from './ChartPlaceholder';
+import type { ChartLayout } from './drawing/useChartLayout';
+import PriceChart from './PriceChart';
+import SwingHandle from './SwingHandle';
+
+type Props = {
+  chart: MainChart;
+  drag: HandleDrag;
+  /** The swing under the handles, if they show. */ ownSwing: Swing | null;
+  onOpen: () => void;
+};
+
+/** The Chart screen's chart: a tap opens Full Screen, and the handles set the swing. */
+export default function ChartPanel({
+  chart,
+  drag,
+  ownSwing,
+  onOpen,
+}: Props): ReactElement {
+  const width = useContentWidth();
+  const height = Math.round(
+    clamp(useWindowDimensions().height * 0.42, 280, 420),
+  );
+
+  const renderControls = ({ plot }: ChartLayout): ReactElement => (
+    <>
+      <Pressable
+        role="button"
+        aria-label="Open full screen"
+        onPress={onOpen}
+        style={StyleSheet.absoluteFill}
+      />
+      {ownSwing &&
+        (['low', 'high'] as const).map(end => {
+          const { x, y } = pointOf(plot, ownSwing, end);
+          return (
+            <SwingHandle
+              key={end}
+              end={end}
+              x={clamp(x, 0, plot.timeline.width)}
+              y={y}
+              onDrag={to => drag.move(end, plot.timeline, to)}
+              onDrop={drag.drop}
+            />
+          );
+        })}
+    </>
+  );
+
+  return (
+    <View style={[styles.box, { height }]}>
+      {chart.content ? (
+        <PriceChart
+          content={chart.content}
+          width={width}
+          height={height}
+          heldSwing={ownSwing}
+        >
+          {renderControls}
+        </PriceChart>
+      ) : (
+        <ChartPlaceholder state={chart} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    boxSizing: 'content-box',
+    borderRadius: corner.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.chart,
+  },
+});

@@ -1,0 +1,83 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Session } from '../../../contracts/market';
+import {
+  formatChange,
+  formatCurrency,
+  formatPercent,
+  formatPrice,
+} from '../../domain/format';
+import { extendedMove, regularPrice } from '../../domain/quote';
+import { formatLocalTime } from '../../domain/time';
+import { useQuote } from '../../hooks/market/useQuote';
+import { useServices } from '../../hooks/useRuntime';
+import { useSetting } from '../../hooks/useSetting';
+import { layouts, type Tone } from '../../theme';
+import Text from '../common/Text';
+import { quoteTone } from '../quotes/quoteTone';
+
+const SESSIONS: Record<Session, { label: string; tone: Tone }> = {
+  pre: { label: 'Pre-market', tone: 'link' },
+  regular: { label: 'Regular hours', tone: 'up' },
+  post: { label: 'Post-market', tone: 'link' },
+  closed: { label: 'Closed', tone: 'muted' },
+};
+
+type Props = { symbol: string };
+
+export default memo(function QuoteHeader({ symbol }: Props): ReactElement {
+  const decimals = useSetting('decimals');
+  const now = useServices().marketClock();
+  const entry = useQuote(symbol);
+  const { quote, live, unavailable } = entry;
+  const tone = quoteTone(entry);
+  const extended = quote && extendedMove(quote);
+  const changeOf = (move: {
+    price: number;
+    change: number | null;
+    changePct: number | null;
+  }): string =>
+    `${formatChange(move.change, move.price, decimals)} (${formatPercent(move.changePct)})`;
+
+  return (
+    <View testID="quote-header">
+      <View style={[layouts.wrap, styles.baseline]}>
+        <Text variant="price" tone={tone}>
+          {formatPrice(quote && regularPrice(quote), decimals)}
+        </Text>
+        {quote && (
+          <Text variant="strong" tone={tone}>
+            {changeOf(quote)}
+          </Text>
+        )}
+      </View>
+      <View style={layouts.wrap}>
+        {extended && (
+          <Text variant="label" tone={live ? 'text' : 'muted'}>
+            {`${extended.label} ${formatPrice(extended.price, decimals)} ${changeOf(extended)}`}
+          </Text>
+        )}
+        {quote && live && (
+          <Text variant="label" tone={SESSIONS[quote.session].tone}>
+            {SESSIONS[quote.session].label}
+          </Text>
+        )}
+        <Text variant="caption" tone="muted">
+          {[
+            unavailable && 'Quote unavailable',
+            !quote && !unavailable && 'No quote yet',
+            quote && !live && `As of ${formatLocalTime(quote.fetchedAt, now)}`,
+            live &&
+              quote?.tradedAt &&
+              `Last trade ${formatLocalTime(quote.tradedAt, now)}`,
+            formatCurrency(quote?.currency),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+        </Text>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ baseline: { alignItems: 'baseline' } });

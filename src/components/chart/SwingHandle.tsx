@@ -1,0 +1,82 @@
+import ChevronsLeftRight from 'lucide-react-native/icons/chevrons-left-right';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { SwingEnd } from '../../domain/swing';
+import { colors, corner, TAP_TARGET } from '../../theme';
+
+const KNOB = 20;
+
+type Props = {
+  end: SwingEnd;
+  x: number;
+  y: number;
+  onDrag: (x: number) => void;
+  onDrop: () => void;
+};
+
+/** Hidden from screen readers, which have the nudge buttons. */
+export default function SwingHandle({
+  end,
+  x,
+  y,
+  onDrag,
+  onDrop,
+}: Props): ReactElement {
+  // The handle moves under the finger, so only screen positions are steady.
+  const screenToPlot = useSharedValue(0);
+  const size = useSharedValue(1);
+  const grown = useAnimatedStyle(() => ({
+    transform: [{ scale: size.get() }],
+  }));
+  const drag = usePanGesture({
+    minDistance: 2,
+    onBegin: event => {
+      screenToPlot.set(x - event.absoluteX);
+      size.set(withTiming(1.5, { duration: 100 }));
+    },
+    onUpdate: event =>
+      scheduleOnRN(onDrag, event.absoluteX + screenToPlot.get()),
+    onFinalize: () => {
+      size.set(withTiming(1, { duration: 100 }));
+      scheduleOnRN(onDrop);
+    },
+  });
+
+  return (
+    <GestureDetector gesture={drag}>
+      <View
+        aria-hidden
+        testID={`handle-${end}`}
+        collapsable={false}
+        style={[styles.centred, styles.target, { left: x, top: y }]}
+      >
+        <Animated.View style={[styles.centred, styles.knob, grown]}>
+          <ChevronsLeftRight size={14} color={colors.onFill} />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  target: {
+    position: 'absolute',
+    width: TAP_TARGET,
+    height: TAP_TARGET,
+    margin: -TAP_TARGET / 2,
+  },
+  knob: {
+    width: KNOB,
+    height: KNOB,
+    borderRadius: corner.round,
+    backgroundColor: colors.gold,
+  },
+});

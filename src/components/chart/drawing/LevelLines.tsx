@@ -1,0 +1,43 @@
+import { memo, type ReactElement } from 'react';
+import { Path } from 'react-native-svg';
+import { levelMarksOf } from '../../../domain/chart/levelMarks';
+import type { Plot } from '../../../domain/chart/paths';
+import { levelsOf } from '../../../domain/fibonacci';
+import type { Swing } from '../../../domain/swing';
+import { colors } from '../../../theme';
+import Labels from './Labels';
+
+type Props = {
+  plot: Plot;
+  swing: Swing;
+  extensions: boolean;
+  decimals: number;
+  withHandles: boolean;
+};
+
+export default memo(function LevelLines({
+  plot,
+  swing,
+  extensions,
+  ...style
+}: Props): ReactElement {
+  const marks = levelMarksOf(plot, swing, levelsOf(swing, extensions), style);
+  return (
+    <>
+      <Path d={marks.zone} fill={colors.goldWash} />
+      <Path
+        testID="level-lines"
+        d={marks.otherRules + marks.leg}
+        stroke={colors.levelLine}
+      />
+      <Path
+        testID="level-lines"
+        d={marks.goldenRules + marks.rings}
+        stroke={colors.gold}
+      />
+      <Path d={marks.backing} fill={colors.labelBacking} />
+      <Labels fill={colors.text} labels={marks.otherLabels} />
+      <Labels fill={colors.gold} labels={marks.goldenLabels} />
+    </>
+  );
+});

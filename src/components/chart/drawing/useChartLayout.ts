@@ -1,0 +1,105 @@
+import { useMemo } from 'react';
+import { PixelRatio } from 'react-native';
+import {
+  lastPriceOf,
+  type ChartContent,
+  type Study,
+} from '../../../domain/chart/content';
+import {
+  axisWidthFor,
+  extentWith,
+  frameOf,
+  paneScaleOf,
+  type Frame,
+} from '../../../domain/chart/frame';
+import type { Plot } from '../../../domain/chart/paths';
+import { createScale, widen } from '../../../domain/chart/scale';
+import { layOutTimeline, mergeBars } from '../../../domain/chart/timeline';
+import type { Viewport } from '../../../domain/chart/viewport';
+import { levelsOf } from '../../../domain/fibonacci';
+
+export type ChartLayout = {
+  frame: Frame;
+  plot: Plot;
+  pane: { plot: Plot; study: Study } | null;
+};
+
+const isPane = (study: Study): boolean => study.indicator.place === 'pane';
+
+function markedPrices({
+  series,
+  swing,
+  extensions,
+  plan,
+}: ChartContent): number[] {
+  return [
+    lastPriceOf(series),
+    ...levelsOf(swing, extensions).map(level => level.price),
+    ...(plan ? [plan.stop, plan.target] : []),
+  ];
+}
+
+export function useFrame(
+  { series, studies, decimals }: ChartContent,
+  width: number,
+  height: number,
+): Frame {
+  const {
+    bars,
+    window: { start, end },
+  } = series;
+  const withPane = studies.some(isPane);
+  return useMemo(
+    () =>
+      frameOf(
+        width,
+        height,
+        axisWidthFor(mergeBars(bars, start, end, 0), decimals),
+        withPane,
+      ),
+    [width, height, bars, start, end, decimals, withPane],
+  );
+}
+
+/**
+ * Without a viewport the whole range shows, with all its levels. Each part keeps
+ * its identity until its own inputs change, so unmoved paths are not rebuilt.
+ */
+export function useChartLayout(
+  content: ChartContent,
+  frame: Frame,
+  viewport?: Viewport | null,
+): ChartLayout {
+  const {
+    series: { bars, window },
+    studies,
+    logScale,
+  } = content;
+  const { start, end } = viewport ?? window;
+  const timeline = useMemo(
+    () => layOutTimeline(bars, { start, end }, frame.plotWidth),
+    [bars, start, end, frame],
+  );
+
+  const { low, high } = studies
+    .filter(study => !isPane(study))
+    .reduce(
+      (extent, study) => extentWith(extent, study, timeline),
+      widen(timeline, viewport ? [] : markedPrices(content)),
+    );
+  const study = studies.find(isPane);
+
+  return useMemo(() => {
+    const plot = {
+      timeline,
+      scale: createScale({ low, high }, frame.priceStrip, logScale),
+      density: PixelRatio.get(),
+    };
+    const scale = study && paneScaleOf(study, timeline, frame.paneStrip);
+    return {
+      frame,
+      plot,
+      pane: scale ? { study, plot: { ...plot, scale } } : null,
+    };
+  }, [timeline, low, high, frame, logScale, study]);
+}

@@ -1,0 +1,113 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  describeIndicator,
+  type ChosenIndicator,
+} from '../../../domain/chart/content';
+import { defaultParameters, type Indicator } from '../../../domain/indicators';
+import { useChosenIndicators } from '../../../hooks/chart/useChosenIndicators';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { optionsChanged } from '../../../store/chartsSlice';
+import { layouts, space } from '../../../theme';
+import { showToast } from '../../../utils/showToast';
+import RoundButton from '../../common/RoundButton';
+import RowGroup from '../../common/RowGroup';
+import Sheet from '../../common/Sheet';
+import Text from '../../common/Text';
+import IndicatorSearch from './IndicatorSearch';
+import PeriodsForm from './PeriodsForm';
+
+const MOST_OVERLAYS = 4;
+
+type Props = { onClose: () => void };
+
+export default function IndicatorsSheet({ onClose }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const chosen = useChosenIndicators();
+  const [editing, setEditing] = useState<ChosenIndicator | null>(null);
+
+  function save(next: ChosenIndicator[]): void {
+    dispatch(
+      optionsChanged({
+        indicators: next.map(({ indicator, parameters }) => ({
+          id: indicator.id,
+          parameters,
+        })),
+      }),
+    );
+    setEditing(null);
+  }
+
+  function add(indicator: Indicator): void {
+    const overlays = chosen.filter(one => one.indicator.place === 'overlay');
+    if (indicator.place === 'overlay' && overlays.length >= MOST_OVERLAYS) {
+      return showToast(
+        `The price holds ${MOST_OVERLAYS} indicators. Remove one first.`,
+      );
+    }
+    // There is one pane, so a new pane indicator takes it over.
+    save([
+      ...(indicator.place === 'pane' ? overlays : chosen),
+      { indicator, parameters: defaultParameters(indicator) },
+    ]);
+  }
+
+  if (editing) {
+    return (
+      <Sheet title={editing.indicator.name} onClose={() => setEditing(null)}>
+        <PeriodsForm
+          chosen={editing}
+          onSave={parameters =>
+            save(
+              chosen.map(one =>
+                one === editing ? { ...one, parameters } : one,
+              ),
+            )
+          }
+        />
+      </Sheet>
+    );
+  }
+
+  const onChart = (
+    <RowGroup>
+      {chosen.map((one, index) => {
+        const name = describeIndicator(one);
+        return (
+          <View key={index} style={[layouts.row, styles.row]}>
+            <Text variant="strong" tone="gold" style={layouts.fill}>
+              {name}
+            </Text>
+            {one.parameters.length > 0 && (
+              <RoundButton
+                bare
+                icon={Pencil}
+                label={`Change ${name}`}
+                onPress={() => setEditing(one)}
+              />
+            )}
+            <RoundButton
+              bare
+              icon={X}
+              label={`Remove ${name}`}
+              onPress={() => save(chosen.filter(other => other !== one))}
+            />
+          </View>
+        );
+      })}
+    </RowGroup>
+  );
+  return (
+    <Sheet tall title="Indicators" onClose={onClose}>
+      <IndicatorSearch
+        chosenIds={chosen.map(one => one.indicator.id)}
+        onPick={add}
+        header={chosen.length > 0 ? onChart : undefined}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ row: { gap: 0, paddingLeft: space.md } });

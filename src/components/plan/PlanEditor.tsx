@@ -1,0 +1,116 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useDeferredValue, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { extensionsOf, moveOf, retracementsOf } from '../../domain/fibonacci';
+import type { Swing } from '../../domain/swing';
+import {
+  formOfPlan,
+  PLAN_PRICES,
+  planFormSchema,
+  type PlanForm,
+  type TradePlan,
+} from '../../domain/tradePlan';
+import Button from '../common/Button';
+import Card from '../common/Card';
+import Segmented from '../common/Segmented';
+import Text from '../common/Text';
+import TextField from '../common/TextField';
+import PlanPriceField from './PlanPriceField';
+import PlanSummary from './PlanSummary';
+
+const SIDES = [
+  { value: 'long', label: 'Long' },
+  { value: 'short', label: 'Short' },
+] as const;
+
+type Props = {
+  plan?: TradePlan;
+  swing: Swing | null;
+  currency: string;
+  decimals: number;
+  onSave: (plan: TradePlan) => void;
+};
+
+export default function PlanEditor({
+  plan,
+  swing,
+  currency,
+  decimals,
+  onSave,
+}: Props): ReactElement {
+  const { handleSubmit, setValue, trigger, watch, formState } = useForm<
+    PlanForm,
+    unknown,
+    TradePlan
+  >({
+    resolver: zodResolver(planFormSchema),
+    defaultValues: plan
+      ? formOfPlan(plan, decimals)
+      : {
+          side: swing?.trend === 'down' ? 'short' : 'long',
+          entry: '',
+          stop: '',
+          target: '',
+          risk: '',
+        },
+  });
+  const { errors, isSubmitted } = formState;
+  const values = watch();
+  const complete = planFormSchema.safeParse(values).data;
+  // The sheet opens first, and its 27 chips follow.
+  const withChips = useDeferredValue(true, false);
+  const levels =
+    swing && withChips
+      ? [...retracementsOf(moveOf(swing)), ...extensionsOf(moveOf(swing))]
+      : [];
+
+  function change(name: keyof PlanForm, value: string): void {
+    setValue(name, value);
+    // One price can put another on the wrong side, so all are checked again.
+    if (isSubmitted) {
+      trigger();
+    }
+  }
+
+  return (
+    <>
+      <Segmented
+        label="Side"
+        choices={SIDES}
+        value={values.side}
+        onChange={side => change('side', side)}
+      />
+      {PLAN_PRICES.map(({ name, label }) => (
+        <PlanPriceField
+          key={name}
+          label={label}
+          value={values[name]}
+          error={errors[name]?.message}
+          levels={levels}
+          decimals={decimals}
+          onChange={text => change(name, text)}
+        />
+      ))}
+      <TextField
+        label={currency ? `Amount to risk (${currency})` : 'Amount to risk'}
+        inputMode="decimal"
+        value={values.risk}
+        error={errors.risk?.message}
+        onChangeText={text => change('risk', text)}
+      />
+      {complete && (
+        <Card>
+          <PlanSummary plan={complete} />
+        </Card>
+      )}
+      <Button
+        label="Save plan"
+        onPress={handleSubmit(valid => onSave(valid))}
+      />
+      <Text variant="caption" tone="muted">
+        This is arithmetic, not advice. It leaves out fees, and a gap can carry
+        a price past its stop.
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import Target from 'lucide-react-native/icons/target';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatCurrency } from '../../domain/format';
+import type { Swing } from '../../domain/swing';
+import { describePrices, type TradePlan } from '../../domain/tradePlan';
+import { useQuote } from '../../hooks/market/useQuote';
+import { useSetting } from '../../hooks/useSetting';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { addPlanToNote } from '../../store/addPlanToNote';
+import { planRemoved, planSaved, selectPlan } from '../../store/chartsSlice';
+import { layouts } from '../../theme';
+import { showToast } from '../../utils/showToast';
+import Button from '../common/Button';
+import Card from '../common/Card';
+import Section from '../common/Section';
+import Sheet from '../common/Sheet';
+import Text from '../common/Text';
+import PlanEditor from './PlanEditor';
+import PlanSummary from './PlanSummary';
+
+type Props = { symbol: string; swing: Swing | null };
+
+export default function PlanSection({ symbol, swing }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const plan = useAppSelector(state => selectPlan(state, symbol));
+  const decimals = useSetting('decimals');
+  const currency = formatCurrency(useQuote(symbol).quote?.currency);
+  const [editing, setEditing] = useState(false);
+  const edit = (): void => setEditing(true);
+
+  function save(next: TradePlan): void {
+    dispatch(planSaved({ symbol, plan: next }));
+    setEditing(false);
+  }
+
+  function remove(old: TradePlan): void {
+    dispatch(planRemoved(symbol));
+    showToast('Plan removed', { label: 'Undo', onPress: () => save(old) });
+  }
+
+  function addToNote(current: TradePlan): void {
+    const added = dispatch(addPlanToNote(symbol, current));
+    showToast(
+      added
+        ? `Added to your note on ${symbol}`
+        : 'The note is too full to take the plan. Shorten it first.',
+    );
+  }
+
+  return (
+    <>
+      {plan ? (
+        <Section
+          title="Trade plan"
+          action={{ label: 'Edit plan', onPress: edit }}
+        >
+          <Card>
+            <Text>{describePrices(plan, decimals)}</Text>
+            <PlanSummary plan={plan} />
+            <View style={layouts.row}>
+              <Button
+                kind="secondary"
+                label="Add to note"
+                style={layouts.fill}
+                onPress={() => addToNote(plan)}
+              />
+              <Button
+                kind="secondary"
+                label="Remove plan"
+                style={layouts.fill}
+                onPress={() => remove(plan)}
+              />
+            </View>
+          </Card>
+        </Section>
+      ) : (
+        <Button
+          kind="secondary"
+          icon={Target}
+          label="Plan a trade"
+          onPress={edit}
+        />
+      )}
+      {editing && (
+        <Sheet
+          title={`Trade plan for ${symbol}`}
+          onClose={() => setEditing(false)}
+        >
+          <PlanEditor
+            plan={plan}
+            swing={swing}
+            currency={currency}
+            decimals={decimals}
+            onSave={save}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

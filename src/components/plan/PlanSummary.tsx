@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { formatNumber } from '../../domain/format';
+import {
+  describeSizing,
+  sizePlan,
+  type TradePlan,
+} from '../../domain/tradePlan';
+import FigureGrid from '../common/FigureGrid';
+import Text from '../common/Text';
+
+type Props = { plan: TradePlan };
+
+export default function PlanSummary({ plan }: Props): ReactElement {
+  const { loss, gain, value } = sizePlan(plan);
+  return (
+    <>
+      <Text aria-live="polite" variant="section" tone="gold">
+        {describeSizing(plan)}
+      </Text>
+      <FigureGrid
+        figures={{
+          'Loss at stop': formatNumber(loss, 2),
+          'Gain at target': formatNumber(gain, 2),
+          Position: formatNumber(value, 2),
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ChartType } from '../../../contracts/chart';
+import type { DrawnLine, Indicator } from '../indicators';
+import type { Series } from '../series';
+import type { Swing } from '../swing';
+import type { TradePlan } from '../tradePlan';
+
+export type ChosenIndicator = { indicator: Indicator; parameters: number[] };
+
+/** An indicator with its values, one for each bar. */
+export type Study = ChosenIndicator & {
+  lines: (DrawnLine & { color: string })[];
+};
+
+/** What a chart shows, whatever its size. Its range holds at least one bar. */
+export type ChartContent = {
+  series: Series;
+  chartType: ChartType;
+  swing: Swing | null;
+  studies: readonly Study[];
+  decimals: number;
+  logScale?: boolean;
+  extensions?: boolean;
+  plan?: TradePlan;
+};
+
+export const CHART_TYPES: {
+  value: ChartType;
+  label: string;
+  detail?: string;
+}[] = [
+  { value: 'candle', label: 'Candles' },
+  { value: 'ohlc', label: 'OHLC bars' },
+  { value: 'close', label: 'Close' },
+  { value: 'typical', label: 'Typical', detail: '(High + low + close) ÷ 3' },
+  {
+    value: 'weighted',
+    label: 'Weighted close',
+    detail: '(High + low + 2 × close) ÷ 4',
+  },
+  { value: 'median', label: 'Median', detail: '(High + low) ÷ 2' },
+];
+
+export function endsNow({ bars, window }: Series): boolean {
+  return window.end === bars.length;
+}
+
+/** The price on the chart's tag: the latest, or the last close of a range in the past. */
+export function lastPriceOf(series: Series): number {
+  return endsNow(series)
+    ? series.price
+    : series.bars[series.window.end - 1].close;
+}
+
+export function describeIndicator({
+  indicator,
+  parameters,
+}: ChosenIndicator): string {
+  return [indicator.abbreviation, ...parameters].join(' ');
+}

@@ -1,0 +1,42 @@
+import type { BarWindow } from '../ranges';
+
+/** The part of a range in view. Unlike a window, its edges may fall inside a bar. */
+export type Viewport = BarWindow;
+
+const FEWEST_BARS = 10;
+
+export function clamp(value: number, least: number, most: number): number {
+  'worklet';
+  return Math.min(Math.max(value, least), most);
+}
+
+function fitInside(window: BarWindow, start: number, count: number): Viewport {
+  'worklet';
+  const fitted = clamp(start, window.start, window.end - count);
+  return { start: fitted, end: Math.min(fitted + count, window.end) };
+}
+
+/** `fraction` is how far the finger moved, as a share of the plot's width. */
+export function pan(
+  { start, end }: Viewport,
+  window: BarWindow,
+  fraction: number,
+): Viewport {
+  'worklet';
+  return fitInside(window, start - fraction * (end - start), end - start);
+}
+
+/** The bar at `focus`, a share of the plot's width, stays where it is. Null is the whole range. */
+export function zoom(
+  viewport: Viewport | null,
+  window: BarWindow,
+  scale: number,
+  focus: number,
+): Viewport | null {
+  'worklet';
+  const { start, end } = viewport ?? window;
+  const count = Math.max((end - start) / scale, FEWEST_BARS);
+  return count < window.end - window.start
+    ? fitInside(window, start + focus * (end - start - count), count)
+    : null;
+}

@@ -1,0 +1,28 @@
+import { useMemo } from 'react';
+import type { ChartTarget } from '../../navigation/routes';
+import { selectChartPrefs, type ChartPrefs } from '../../store/chartsSlice';
+import { useAppSelector } from '../useStore';
+
+/** Route parameters that leave a chart to its saved choices. */
+export const AS_SAVED = {
+  range: undefined,
+  trend: undefined,
+  from: undefined,
+  to: undefined,
+};
+
+/** The symbol's saved choices, under whatever the link or the scan asked for. */
+export function useChartPrefs({
+  symbol,
+  range,
+  trend,
+  from,
+  to,
+}: ChartTarget): ChartPrefs {
+  const saved = useAppSelector(state => selectChartPrefs(state, symbol));
+  const span = useMemo(
+    () => (from && to ? { from, to } : (range ?? saved.span)),
+    [from, to, range, saved.span],
+  );
+  return { ...saved, span, trend: trend ?? saved.trend };
+}

@@ -1,0 +1,17 @@
+import { useMemo } from 'react';
+import type { ChosenIndicator } from '../../domain/chart/content';
+import { findIndicator } from '../../domain/indicators';
+import { selectChartOptions } from '../../store/chartsSlice';
+import { useAppSelector } from '../useStore';
+
+export function useChosenIndicators(): ChosenIndicator[] {
+  const saved = useAppSelector(state => selectChartOptions(state).indicators);
+  return useMemo(
+    () =>
+      saved.flatMap(({ id, parameters }) => {
+        const indicator = findIndicator(id);
+        return indicator ? { indicator, parameters } : [];
+      }),
+    [saved],
+  );
+}

@@ -1,0 +1,29 @@
+import { endsNow } from '../../domain/chart/content';
+import type { ChartTarget } from '../../navigation/routes';
+import {
+  selectChartOptions,
+  selectPlan,
+  type ChartPrefs,
+} from '../../store/chartsSlice';
+import { useAppSelector } from '../useStore';
+import { useChartData, type ChartData } from './useChartData';
+import { useChartPrefs } from './useChartPrefs';
+import { useChosenIndicators } from './useChosenIndicators';
+
+export type MainChart = ChartData & { prefs: ChartPrefs };
+
+/** The chart of Chart and Full Screen, with the user's indicators, options and plan. */
+export function useMainChart(target: ChartTarget): MainChart {
+  const prefs = useChartPrefs(target);
+  const { logScale, extensions } = useAppSelector(selectChartOptions);
+  const plan = useAppSelector(state => selectPlan(state, target.symbol));
+  const data = useChartData(target.symbol, prefs, useChosenIndicators());
+  // A plan is about today's prices, and would flatten a chart of long ago.
+  const content = data.content && {
+    ...data.content,
+    logScale,
+    extensions,
+    plan: endsNow(data.content.series) ? plan : undefined,
+  };
+  return { ...data, prefs, content };
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import BarsCaption from '../../components/chart/BarsCaption';
+import ChartPlaceholder from '../../components/chart/ChartPlaceholder';
+import FullScreenBar from '../../components/chart/fullscreen/FullScreenBar';
+import ZoomableChart from '../../components/chart/fullscreen/ZoomableChart';
+import SwingCaption from '../../components/chart/SwingCaption';
+import Page from '../../components/common/Page';
+import FreshnessBanner from '../../components/quotes/FreshnessBanner';
+import { useMainChart } from '../../hooks/chart/useMainChart';
+import { useQuoteRefresh } from '../../hooks/market/useQuoteRefresh';
+import type { ScreenProps } from '../../navigation/routes';
+import { layouts } from '../../theme';
+
+export default function FullScreenChartScreen({
+  route,
+}: ScreenProps<'FullScreenChart'>): ReactElement {
+  const { symbol } = route.params;
+  const chart = useMainChart(route.params);
+  const refresh = useQuoteRefresh([symbol]);
+
+  if (!chart.content) {
+    return (
+      <Page fixed header={<FullScreenBar title={symbol} />}>
+        <ChartPlaceholder state={chart} />
+      </Page>
+    );
+  }
+  return (
+    <Page fixed>
+      <ZoomableChart title={symbol} content={chart.content} />
+      <View style={layouts.margins}>
+        <SwingCaption swing={chart.content.swing} />
+        <BarsCaption state={chart} />
+        <FreshnessBanner refresh={refresh} />
+      </View>
+    </Page>
+  );
+}

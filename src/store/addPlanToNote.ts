@@ -1,0 +1,30 @@
+import { LIMITS } from '../../contracts/limits';
+import { formatDate, localDate } from '../domain/time';
+import { planAsNote, type TradePlan } from '../domain/tradePlan';
+import type { AppThunk } from './store';
+import { saveNote } from './userData/edits';
+import { selectNote, selectSettings } from './userData/selectors';
+
+/** False, with the note untouched, when the plan would not fit. */
+export function addPlanToNote(
+  symbol: string,
+  plan: TradePlan,
+): AppThunk<boolean> {
+  return (dispatch, getState, { services }) => {
+    const written = selectNote(getState(), symbol)?.body ?? '';
+    const text = planAsNote(
+      plan,
+      selectSettings(getState()).decimals,
+      formatDate(localDate(services.marketClock())),
+    );
+    if (written.endsWith(text)) {
+      return true;
+    }
+    const body = written ? `${written}\n\n${text}` : text;
+    if (body.length > LIMITS.noteLength) {
+      return false;
+    }
+    dispatch(saveNote(symbol, body));
+    return true;
+  };
+}
