@@ -1,0 +1,56 @@
+import { memo, useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, layouts, space } from '../../theme';
+import Card from '../common/Card';
+import QuoteRow from '../quotes/QuoteRow';
+import SmallChart, {
+  heightOfSmallChart,
+  type SmallChartSettings,
+} from './SmallChart';
+
+type Props = {
+  symbol: string;
+  name: string;
+  settings: SmallChartSettings;
+  onOpen: (symbol: string) => void;
+};
+
+export default memo(function ChartCard({
+  symbol,
+  name,
+  settings,
+  onOpen,
+}: Props): ReactElement {
+  // Scrolling and taps go first. The chart follows in slices, and never shows under another's name.
+  const drawn = useDeferredValue<string | null>(symbol, null);
+  const drawnSettings = useDeferredValue(settings);
+  return (
+    <Card flush testID={`chart-${symbol}`} style={styles.card}>
+      <QuoteRow symbol={symbol} name={name} onPress={() => onOpen(symbol)} />
+      <View
+        style={[
+          layouts.ruleAbove,
+          styles.body,
+          { minHeight: heightOfSmallChart(settings) },
+        ]}
+      >
+        <View style={[styles.chart, drawn !== symbol && styles.hidden]}>
+          {drawn && (
+            <SmallChart
+              symbol={drawn}
+              settings={drawnSettings}
+              onOpen={onOpen}
+            />
+          )}
+        </View>
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: space.lg, marginBottom: space.md },
+  body: { backgroundColor: colors.chart },
+  chart: { flexGrow: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

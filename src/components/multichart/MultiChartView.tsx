@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LIMITS } from '../../../contracts/limits';
+import type { WatchList } from '../../../contracts/userData';
+import { formatNumber } from '../../domain/format';
+import { defaultParameters, findIndicator } from '../../domain/indicators';
+import { sortSymbols } from '../../domain/watchlists/sorting';
+import { useQuoteRefresh } from '../../hooks/market/useQuoteRefresh';
+import { useRuntime } from '../../hooks/useRuntime';
+import { symbolsOf } from '../../store/userData/selectors';
+import { layouts, space } from '../../theme';
+import Text from '../common/Text';
+import FreshnessBanner from '../quotes/FreshnessBanner';
+import ChartCard from './ChartCard';
+import MultiChartControls from './MultiChartControls';
+
+type Props = { list: WatchList };
+
+export default function MultiChartView({ list }: Props): ReactElement {
+  const {
+    sort,
+    multiChartRange: range,
+    multiChartType: chartType,
+    multiChartIndicator,
+  } = list;
+  const navigation = useNavigation();
+  const { quotes } = useRuntime().market;
+  const all = symbolsOf(list);
+  // Sorted once: charts that changed places on every tick could not be read.
+  const symbols = useMemo(
+    () =>
+      sortSymbols(all, sort, symbol => quotes.get(symbol).quote).slice(
+        0,
+        LIMITS.multiChartSymbols,
+      ),
+    [all, sort, quotes],
+  );
+  const refresh = useQuoteRefresh(symbols);
+
+  const settings = useMemo(() => {
+    const indicator = findIndicator(multiChartIndicator ?? '');
+    return {
+      range,
+      chartType,
+      indicators: indicator
+        ? [{ indicator, parameters: defaultParameters(indicator) }]
+        : [],
+    };
+  }, [range, chartType, multiChartIndicator]);
+  const open = useCallback(
+    (symbol: string) =>
+      navigation.navigate('Chart', {
+        symbol,
+        range,
+        sequence: symbols.map(each => ({ symbol: each, range })),
+      }),
+    [navigation, range, symbols],
+  );
+
+  return (
+    <>
+      <View style={[layouts.margins, styles.top]}>
+        <View style={layouts.wrap}>
+          <MultiChartControls listId={list.id} settings={settings} />
+          {all.length > symbols.length && (
+            <Text
+              variant="caption"
+              tone="muted"
+            >{`${symbols.length} of ${formatNumber(all.length)}`}</Text>
+          )}
+        </View>
+        <FreshnessBanner refresh={refresh} />
+      </View>
+      <FlashList
+        testID="multi-chart"
+        data={symbols}
+        keyExtractor={symbol => symbol}
+        renderItem={({ item: symbol }) => (
+          <ChartCard
+            symbol={symbol}
+            name={list.watchItems[symbol].companyName}
+            settings={settings}
+            onOpen={open}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { gap: space.xs, paddingBottom: space.xs },
+});

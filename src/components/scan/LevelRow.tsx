@@ -1,0 +1,81 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ScanRow } from '../../api/market/Scanner';
+import { formatPrice } from '../../domain/format';
+import { describeEvents } from '../../domain/scan/lastSeen';
+import { describeStanding, SCAN_FILTERS } from '../../domain/scan/reading';
+import { warningAbout } from '../../domain/swing';
+import { formatLocalTime } from '../../domain/time';
+import { useServices } from '../../hooks/useRuntime';
+import { useSetting } from '../../hooks/useSetting';
+import { layouts, space } from '../../theme';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
+import Ladder from './Ladder';
+
+type Props = { row: ScanRow; onOpen: (row: ScanRow) => void };
+
+export default memo(function LevelRow({ row, onOpen }: Props): ReactElement {
+  const { target, reading, asOf, failed } = row;
+  const decimals = useSetting('decimals');
+  const now = useServices().marketClock();
+  const events = reading && describeEvents(reading.events);
+  const warning = [
+    reading && warningAbout(reading.swing),
+    failed && (reading ? 'Not up to date' : 'Could not load'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <Touchable
+      testID={`level-${target.symbol}`}
+      onPress={() => onOpen(row)}
+      style={[layouts.row, styles.row]}
+    >
+      <Ladder trend={reading?.trend} standing={reading?.standing} />
+      <View style={layouts.fill}>
+        <View style={layouts.row}>
+          <Text variant="strong" style={layouts.fill}>
+            {target.symbol}
+            {reading && (
+              <Text variant="caption" tone="muted">
+                {`  ${target.handles ? 'your ' : ''}${reading.trend}swing`}
+              </Text>
+            )}
+          </Text>
+          <Text variant="strong" tone={asOf ? 'muted' : 'text'}>
+            {formatPrice(reading?.series.price, decimals)}
+          </Text>
+        </View>
+        {reading?.standing && (
+          <Text
+            variant="caption"
+            tone={SCAN_FILTERS.near(reading) && !asOf ? 'gold' : 'muted'}
+          >
+            {describeStanding(reading.standing)}
+            {asOf ? `, as of ${formatLocalTime(asOf, now)}` : ''}
+          </Text>
+        )}
+        {events ? (
+          <Text variant="caption" tone="link">
+            {events}
+          </Text>
+        ) : null}
+        {warning ? (
+          <Text variant="caption" tone="warning">
+            {warning}
+          </Text>
+        ) : null}
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs + 2,
+  },
+});

@@ -1,0 +1,17 @@
+import type { ScanRow } from '../../api/market/Scanner';
+import type { ChartTarget, StackRoutes } from '../../navigation/routes';
+
+function targetOf({
+  target: { symbol, range, trend },
+  reading,
+}: ScanRow): ChartTarget {
+  return { symbol, range, trend: trend === 'own' ? reading?.trend : trend };
+}
+
+/** Opens a row on the very same swing, with previous and next in the scan's order. */
+export function chartRouteOf(
+  row: ScanRow,
+  rows: readonly ScanRow[],
+): StackRoutes['Chart'] {
+  return { ...targetOf(row), sequence: rows.map(targetOf) };
+}

@@ -1,0 +1,102 @@
+import type { Range, Trend } from '../../../contracts/chart';
+import {
+  isGolden,
+  levelsOf,
+  moveOf,
+  nearestLevel,
+  percentFrom,
+  retracedRatio,
+  type Level,
+} from '../fibonacci';
+import { formatNumber, roundTo } from '../format';
+import { chooseSwing, type Handles } from '../handles';
+import type { Series } from '../series';
+import { prevailingTrend, type Swing } from '../swing';
+import { eventsSince, type LevelEvents, type Seen } from './lastSeen';
+
+const NEAR_PERCENT = 1;
+
+export type ScanTarget = {
+  symbol: string;
+  range: Range;
+  trend: Trend | 'own';
+  handles?: Handles;
+  seen?: Seen;
+};
+
+/** Where a price stands on a swing. `distance` is in per cent of the nearest level. */
+export type Standing = { retraced: number; nearest: Level; distance: number };
+
+export type Reading = {
+  series: Series;
+  trend: Trend;
+  swing: Swing | null;
+  standing: Standing | null;
+  events: LevelEvents;
+};
+
+export function standingOf(
+  swing: Swing | null,
+  price: number,
+): Standing | null {
+  const nearest = nearestLevel(levelsOf(swing), price);
+  if (!swing || !nearest) {
+    return null;
+  }
+  // Rounded, so that a price exactly on a filter's edge is inside it.
+  return {
+    nearest,
+    retraced: roundTo(retracedRatio(moveOf(swing), price), 8),
+    distance: roundTo(percentFrom(nearest.price, price), 8),
+  };
+}
+
+export function readSeries(series: Series, target: ScanTarget): Reading {
+  const trend =
+    target.trend === 'own'
+      ? prevailingTrend(series.bars, series.window)
+      : target.trend;
+  const swing = chooseSwing(series, trend, target.handles);
+  return {
+    series,
+    trend,
+    swing,
+    standing: standingOf(swing, series.price),
+    events: eventsSince(target.seen, series),
+  };
+}
+
+/** Bars outside the range that a reading needs. */
+export function markedTimes({ handles, seen }: ScanTarget): number[] {
+  return [
+    ...(handles ? [handles.low, handles.high] : []),
+    ...(seen ? [seen.settled.time, seen.bar.time] : []),
+  ];
+}
+
+export function describeStanding({
+  retraced,
+  nearest,
+  distance,
+}: Standing): string {
+  const size = formatNumber(Math.abs(distance), 1);
+  const place =
+    size === '0.0' ? 'at' : `${size}% ${distance > 0 ? 'above' : 'below'}`;
+  return `${formatNumber(100 * Math.max(0, retraced))}% retraced, ${place} ${nearest.ratio}`;
+}
+
+export const SCAN_FILTERS = {
+  near: ({ standing }) =>
+    standing !== null && Math.abs(standing.distance) <= NEAR_PERCENT,
+  golden: ({ standing }) => standing !== null && isGolden(standing.retraced),
+  broken: ({ swing }) => swing?.broken === true,
+} satisfies Record<string, (reading: Reading) => boolean>;
+
+/** Nearest to a level first. Rows with no standing go last, in their own order. */
+export function byNearness<Row extends { reading?: Reading }>(
+  rows: readonly Row[],
+): Row[] {
+  const gap = ({ reading }: Row): number =>
+    Math.abs(reading?.standing?.distance ?? Number.MAX_VALUE);
+  return [...rows].sort((a, b) => gap(a) - gap(b));
+}

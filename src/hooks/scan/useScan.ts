@@ -1,0 +1,72 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import {
+  useId,
+  useMemo,
+  useReducer,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import { useThrottledCallback } from 'use-debounce';
+import { Scanner, type ScanRow } from '../../api/market/Scanner';
+import {
+  byNearness,
+  markedTimes,
+  type ScanTarget,
+} from '../../domain/scan/reading';
+import { MINUTE } from '../../domain/time';
+import { useQuoteRefresh, type QuoteRefresh } from '../market/useQuoteRefresh';
+import { useRuntime } from '../useRuntime';
+
+const PROGRESS_EVERY_MS = 250;
+
+export type Scan = {
+  /** The symbols that have loaded or failed so far, nearest to a level first. */
+  rows: ScanRow[];
+  refresh: QuoteRefresh;
+  retry: () => void;
+};
+
+export function useScan(targets: readonly ScanTarget[]): Scan {
+  const { market, services } = useRuntime();
+  const inView = useIsFocused();
+  const [scanner] = useState(() => new Scanner(market, services.marketClock));
+  const [progress, advance] = useReducer((count: number) => count + 1, 0);
+  const onProgress = useThrottledCallback(advance, PROGRESS_EVERY_MS, {
+    leading: false,
+  });
+  const wanted = useMemo(
+    () =>
+      targets
+        .map(target => [target.symbol, target.range, markedTimes(target)])
+        .join(),
+    [targets],
+  );
+
+  const { refetch } = useQuery({
+    queryKey: ['scan', useId(), wanted],
+    async queryFn({ signal }) {
+      await scanner.load(targets, signal, onProgress);
+      onProgress.flush();
+      return null;
+    },
+    subscribed: inView,
+    networkMode: 'offlineFirst',
+    // Picks up a new trading day, and tries failed symbols again.
+    refetchInterval: MINUTE,
+    gcTime: 0,
+  });
+  const refresh = useQuoteRefresh(
+    useMemo(() => targets.map(target => target.symbol), [targets]),
+  );
+  const tick = useSyncExternalStore(market.quotes.subscribe, () =>
+    inView ? market.quotes.version : 0,
+  );
+  const rows = useMemo(
+    () => byNearness(targets.flatMap(target => scanner.rowOf(target) ?? [])),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- the scanner changes in place
+    [scanner, targets, progress, tick],
+  );
+
+  return { rows, refresh, retry: refetch };
+}
