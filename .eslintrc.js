@@ -34,7 +34,8 @@ module.exports = {
   ignorePatterns: ['build', '.dev', 'android', 'ios'],
   rules: {
     'react-native-a11y/has-accessibility-hint': 'off',
-    'react-native/no-unused-styles': 'off',
+    // It cannot see the role that Touchable gives. axe checks the result instead.
+    'react-native-a11y/has-valid-accessibility-descriptors': 'off',
     'react-native/no-color-literals': 'error',
   },
   overrides: [

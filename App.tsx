@@ -1,7 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { ReactElement } from 'react';
-import { createHttpClient } from './src/api/httpClient';
-import { createMarketData } from './src/api/market/MarketData';
+import { createClients } from './src/api/createClients';
 import FailureScreen from './src/app/FailureScreen';
 import Goldrung from './src/app/Goldrung';
 import type { Services } from './src/app/Services';
@@ -11,18 +10,39 @@ import {
 } from './src/config/configuration';
 import { environment } from './src/config/environment';
 import { startCrashReports } from './src/platform/crashReports';
+import { files } from './src/platform/files';
+import { connectToProject } from './src/platform/firebase';
+import GuardedWebView from './src/platform/GuardedWebView';
+import { keychain } from './src/platform/keychain';
 import { createNetwork } from './src/platform/network';
+import { screenPrivacy } from './src/platform/screenPrivacy';
+import SignInButton from './src/platform/SignInButton';
+import { createSignInProviders } from './src/platform/signInProviders';
+import { createStoreFront } from './src/platform/storeFront';
+import { systemBrowser } from './src/platform/systemBrowser';
 
 function createServices(settings: Configuration): Services {
   const crashReports = startCrashReports(settings.SENTRY_DSN);
-  const functionsUrl = settings.FUNCTIONS_URL;
+  const firebase = connectToProject(settings);
   return {
+    ...createClients({
+      firebase,
+      functionsUrl: settings.FUNCTIONS_URL,
+      providers: createSignInProviders(settings, firebase),
+      storeFront: createStoreFront(),
+    }),
     crashReports,
+    deviceClock: Date.now,
     marketClock: Date.now,
-    marketData: createMarketData(createHttpClient({ functionsUrl })),
     userStorage: createAsyncStorage('user'),
     priceStorage: createAsyncStorage('prices'),
     network: createNetwork(),
+    keychain,
+    screenPrivacy,
+    files,
+    systemBrowser,
+    SignInButton,
+    WebPage: GuardedWebView,
   };
 }
 

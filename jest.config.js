@@ -19,6 +19,7 @@ const packagesToTransform = [
   'internmap',
   'p-limit',
   'yocto-queue',
+  'change-case',
   'htmlparser2',
   'dom[^/]+',
   'entities',

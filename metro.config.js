@@ -1,6 +1,7 @@
 const { existsSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { withSentryConfig } = require('@sentry/react-native/metro');
 
 const envFile = path.resolve(__dirname, process.env.ENV_FILE ?? '.env');
 if (existsSync(envFile)) {
@@ -14,8 +15,10 @@ const builtInSettings = Object.entries(process.env).filter(([name]) =>
 );
 const root = __dirname.replace(/\W/g, '\\$&');
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), {
+const config = mergeConfig(getDefaultConfig(__dirname), {
   // Babel writes the settings into the code, so cached output is only good for the same ones.
   cacheVersion: JSON.stringify(builtInSettings.sort()),
   resolver: { blockList: [new RegExp(`^${root}.(build|\\.dev)\\b`)] },
 });
+
+module.exports = withSentryConfig(config);

@@ -1,1 +1,4 @@
+export { account } from './account/function';
+export { billing } from './billing/function';
 export { market } from './market/function';
+export { social } from './social/function';

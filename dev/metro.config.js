@@ -1,5 +1,5 @@
-const { mergeConfig } = require('@react-native/metro-config');
-const phoneConfig = require('../metro.config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { projectRoot, resolver } = require('../metro.config');
 
 const WEB_PLATFORM = {
   'react-native': 'react-native-web',
@@ -7,8 +7,9 @@ const WEB_PLATFORM = {
     'react-native-web/dist/modules/AssetRegistry',
 };
 
-module.exports = mergeConfig(phoneConfig, {
+module.exports = mergeConfig(getDefaultConfig(projectRoot), {
   resolver: {
+    blockList: resolver.blockList,
     platforms: ['web'],
     unstable_conditionNames: ['browser'],
     resolveRequest: (context, name, platform) =>

@@ -1,24 +1,43 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { AppRegistry } from 'react-native';
-import { createHttpClient } from '../../src/api/httpClient';
-import { createMarketData } from '../../src/api/market/MarketData';
+import { createClients } from '../../src/api/createClients';
 import Goldrung from '../../src/app/Goldrung';
 import type { Services } from '../../src/app/Services';
 import { createNetwork } from '../../src/platform/network';
+import { files } from './files';
+import { connectToEmulators } from './firebase';
+import { keychain } from './keychain';
 import { pageSettings } from './pageSettings';
+import SignInButton from './SignInButton';
+import { signInProviders } from './signInProviders';
+import { standInStoreFront } from './storeFront';
+import { systemBrowser } from './systemBrowser';
+import WebFrame from './WebFrame';
 
 const { functionsUrl, marketClockOffsetMs, dataLabel } = pageSettings;
 
 const services: Services = {
+  ...createClients({
+    firebase: connectToEmulators(),
+    functionsUrl,
+    providers: signInProviders,
+    storeFront: standInStoreFront,
+  }),
   crashReports: { report: console.error },
+  deviceClock: () => Date.now(),
   marketClock: () => Date.now() + marketClockOffsetMs,
-  marketData: createMarketData(createHttpClient({ functionsUrl })),
   userStorage: createAsyncStorage('user'),
   // Prices saved under one sample clock or source must not show up under another.
   priceStorage: createAsyncStorage(
     `prices ${dataLabel} ${marketClockOffsetMs}`,
   ),
   network: createNetwork(),
+  keychain,
+  screenPrivacy: { setSecure: () => {} },
+  files,
+  systemBrowser,
+  SignInButton,
+  WebPage: WebFrame,
 };
 
 document.getElementById('data-label')?.append(dataLabel ?? '');

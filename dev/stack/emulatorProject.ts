@@ -1,6 +1,7 @@
 import { context } from 'esbuild';
 import { mkdir, rm, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import functionsManifest from '../../functions/package.json';
 import { HOST, PORTS } from '../addresses';
 
 async function writeJson(file: string, value: object): Promise<void> {
@@ -40,10 +41,7 @@ export async function stageEmulatorProject(
       singleProjectMode: false,
     },
   });
-  await writeJson(`${folder}/functions/package.json`, {
-    private: true,
-    main: 'index.js',
-  });
+  await writeJson(`${folder}/functions/package.json`, functionsManifest);
   // A fresh message of the day keeps the CLI from asking the internet for one.
   await writeJson(`${folder}/configstore/firebase-tools.json`, {
     motd: { fetched: Date.now() },

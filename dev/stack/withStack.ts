@@ -13,6 +13,8 @@ type Options = {
   /** Whether the emulators' data is there at the next start. */
   keepData?: boolean;
   production?: boolean;
+  /** Where the mail catcher prints sign-in codes. */
+  log?: (line: string) => void;
 };
 
 function pageSettingsFor(market: MarketSettings): PageSettings {
@@ -33,7 +35,7 @@ function pageSettingsFor(market: MarketSettings): PageSettings {
  * when it ends, fails or is interrupted. A failure prints one line and sets the exit code.
  */
 export async function withStack(
-  { name, keepData = false, production = false }: Options,
+  { name, keepData = false, production = false, log }: Options,
   work: (interrupted: AbortSignal) => Promise<unknown>,
 ): Promise<void> {
   const interruption = new AbortController();
@@ -48,7 +50,7 @@ export async function withStack(
     const env = { MARKET_CLOCK_OFFSET_MS: String(market.clockOffsetMs) };
     const staged = stageEmulatorProject(folder);
     const servers = [
-      ...startStandIns(market),
+      ...startStandIns(market, log),
       startWebServer(pageSettingsFor(market), production),
     ];
     running.push(

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { failureSchema, type Endpoint } from '../../contracts/endpoint';
 import { RequestError } from './RequestError';
+import { withinTime } from './withinTime';
 
 export type HttpClient = <Input extends z.ZodType, Output extends z.ZodType>(
   endpoint: Endpoint<Input, Output>,
@@ -87,18 +88,11 @@ export function createHttpClient({
     }
   }
 
-  return (endpoint, input) =>
-    new Promise((resolve, reject) => {
-      const controller = new AbortController();
-      const timer = setTimeout(() => {
-        reject(
-          new RequestError('timeout', 'The server took too long to answer.'),
-        );
-        controller.abort();
-      }, timeoutMs);
-      send(endpoint, input, controller.signal)
-        .then(response => readReply(response, endpoint.output))
-        .then(resolve, reject)
-        .finally(() => clearTimeout(timer));
-    });
+  return (endpoint, input) => {
+    const controller = new AbortController();
+    const reply = send(endpoint, input, controller.signal).then(response =>
+      readReply(response, endpoint.output),
+    );
+    return withinTime(reply, timeoutMs).finally(() => controller.abort());
+  };
 }

@@ -1,15 +1,41 @@
+import type { ComponentType } from 'react';
+import type { Accounts } from '../api/accounts/Accounts';
+import type { Billing } from '../api/billing/Billing';
+import type { CloudData } from '../api/cloud/CloudData';
 import type { MarketData } from '../api/market/MarketData';
+import type { Social } from '../api/social/Social';
+import type { Support } from '../api/support/Support';
 import type { CrashReports } from '../platform/crashReports';
+import type { Files } from '../platform/files';
+import type { Keychain } from '../platform/keychain';
 import type { Network } from '../platform/network';
+import type { ScreenPrivacy } from '../platform/screenPrivacy';
+import type { SignInButtonProps } from '../platform/SignInButton';
 import type { KeyValueStore } from '../platform/storage';
+import type { SystemBrowser } from '../platform/systemBrowser';
+import type { WebPageProps } from '../platform/WebPageProps';
 
 /** Everything outside the app. An entry point builds it and hands it in. */
 export type Services = {
-  /** The market's time in epoch ms. Edits are stamped by the device's clock. */
-  marketClock: () => number;
   marketData: MarketData;
+  accounts: Accounts;
+  cloudData: CloudData;
+  support: Support;
+  billing: Billing;
+  social: Social;
+  crashReports: CrashReports;
+
+  /** Stamps edits, in epoch ms. It may be wrong. */
+  deviceClock: () => number;
+  /** Dates prices, in epoch ms. */
+  marketClock: () => number;
   userStorage: KeyValueStore;
   priceStorage: KeyValueStore;
   network: Network;
-  crashReports: CrashReports;
+  keychain: Keychain;
+  screenPrivacy: ScreenPrivacy;
+  files: Files;
+  systemBrowser: SystemBrowser;
+  SignInButton: ComponentType<SignInButtonProps>;
+  WebPage: ComponentType<WebPageProps>;
 };

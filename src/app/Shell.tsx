@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import SheetHost from '../components/common/SheetHost';
 import ToastHost from '../components/common/ToastHost';
+import LockGate from '../components/lock/LockGate';
 import { useServices } from '../hooks/useRuntime';
 import { linking } from '../navigation/linking';
 import RootStack from '../navigation/RootStack';
@@ -57,12 +58,14 @@ export default function Shell(): ReactElement {
         initialState={hasCrashed ? AT_HOME : undefined}
         documentTitle={{ enabled: false }}
       >
-        <SheetHost>
-          <RootStack />
-        </SheetHost>
+        <LockGate>
+          <SheetHost>
+            <RootStack />
+          </SheetHost>
+          <StorageNotice />
+          <ToastHost />
+        </LockGate>
       </NavigationContainer>
-      <StorageNotice />
-      <ToastHost />
     </ErrorBoundary>
   );
 }

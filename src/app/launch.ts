@@ -1,12 +1,18 @@
 import { QueryClient } from '@tanstack/react-query';
 import { Market } from '../api/market/Market';
 import { PriceCache } from '../api/market/PriceCache';
+import { startAccountWatch } from '../store/accountSlice';
+import { startLock } from '../store/lock/lockSetup';
+import { startMessages } from '../store/messages/startMessages';
 import { DeviceRecords } from '../store/persistence/DeviceRecords';
 import {
   keepDeviceSlicesSaved,
   loadDeviceSlices,
 } from '../store/persistence/deviceSlices';
+import { keepPurchaseChecked } from '../store/purchaseChecks';
+import { startSocialLinking } from '../store/socialLinking';
 import { createStore } from '../store/store';
+import { startUserData } from '../store/userData/startUserData';
 import { showToast } from '../utils/showToast';
 import { followDevice } from './followDevice';
 import type { Runtime } from './Runtime';
@@ -34,7 +40,14 @@ export async function launch(services: Services): Promise<Runtime> {
   );
   const runtime = { services, store, records, queryClient, market };
   keepDeviceSlicesSaved(store, records);
+  await store.dispatch(startLock());
+  await store.dispatch(startUserData(store));
+
   followDevice(runtime);
   market.quotes.restore();
+  store.dispatch(startAccountWatch());
+  store.dispatch(startMessages());
+  store.dispatch(startSocialLinking(queryClient));
+  keepPurchaseChecked(store, services.billing, queryClient);
   return runtime;
 }

@@ -3,7 +3,11 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import Globe from 'lucide-react-native/icons/globe';
 import House from 'lucide-react-native/icons/house';
+import List from 'lucide-react-native/icons/list';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import HomeScreen from '../screens/home/HomeScreen';
 import { colors } from '../theme';
@@ -28,6 +32,30 @@ export default function BottomTabs(): ReactElement {
         name="Home"
         options={tab('Home', House)}
         component={HomeScreen}
+      />
+      <Tab.Screen
+        name="WatchLists"
+        options={tab('Watch-lists', List)}
+        getComponent={() =>
+          require('../screens/watchlists/WatchListsScreen').default
+        }
+      />
+      <Tab.Screen
+        name="Feed"
+        options={tab('Feed', MessagesSquare)}
+        getComponent={() => require('../screens/feed/FeedScreen').default}
+      />
+      <Tab.Screen
+        name="Browser"
+        options={tab('Browser', Globe)}
+        getComponent={() => require('../screens/browser/BrowserScreen').default}
+      />
+      <Tab.Screen
+        name="Settings"
+        options={tab('Settings', Settings)}
+        getComponent={() =>
+          require('../screens/settings/SettingsScreen').default
+        }
       />
     </Tab.Navigator>
   );

@@ -18,7 +18,7 @@ export type ChartTarget = {
 export type TabRoutes = {
   Home: undefined;
   WatchLists: undefined;
-  Feed: undefined;
+  Feed: { keyword?: string } | undefined;
   Browser: { url?: string } | undefined;
   Settings: undefined;
 };

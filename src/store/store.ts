@@ -7,14 +7,36 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Services } from '../app/Services';
+import { accountSlice } from './accountSlice';
+import { chartsSlice } from './chartsSlice';
+import { deviceErased } from './lock/deviceErased';
+import { lockSlice } from './lock/lockSlice';
+import { messageDraftsSlice } from './messages/messageDraftsSlice';
+import { messagesSlice } from './messages/messagesSlice';
 import type { DeviceRecords } from './persistence/DeviceRecords';
+import { purchaseSlice } from './purchaseSlice';
 import { recentsSlice } from './recentsSlice';
+import { socialSlice } from './socialSlice';
+import { symbolDraftsSlice } from './symbolDraftsSlice';
+import { syncSlice } from './sync/syncSlice';
 import { userDataSlice } from './userData/userDataSlice';
 
-const reducer = combineSlices(recentsSlice, userDataSlice);
+const slices = combineSlices(
+  accountSlice,
+  chartsSlice,
+  lockSlice,
+  messageDraftsSlice,
+  messagesSlice,
+  purchaseSlice,
+  recentsSlice,
+  socialSlice,
+  symbolDraftsSlice,
+  syncSlice,
+  userDataSlice,
+);
 
 export type ThunkTools = { services: Services; records: DeviceRecords };
-export type RootState = ReturnType<typeof reducer>;
+export type RootState = ReturnType<typeof slices>;
 export type AppDispatch = ThunkDispatch<RootState, ThunkTools, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<
   Result,
@@ -23,6 +45,18 @@ export type AppThunk<Result = void> = ThunkAction<
   UnknownAction
 >;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+function reducer(
+  state: Partial<RootState> | undefined,
+  action: UnknownAction,
+): RootState {
+  if (state && deviceErased.match(action)) {
+    // Naming what stays means that a slice added later is erased too.
+    const { lock, purchase, userData } = state;
+    return slices({ lock, purchase, userData }, action);
+  }
+  return slices(state, action);
+}
 
 export function createStore(
   tools: ThunkTools,

@@ -2,11 +2,15 @@ import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { LIMITS } from '../../../contracts/limits';
 import type { Listing } from '../../../contracts/market';
+import AccountButton from '../../components/auth/AccountButton';
 import Page from '../../components/common/Page';
 import PillField from '../../components/common/PillField';
+import AtALevel from '../../components/home/AtALevel';
 import RecentSymbols from '../../components/home/RecentSymbols';
+import SupportButton from '../../components/messages/SupportButton';
 import MarketBar from '../../components/quotes/MarketBar';
 import SearchResults from '../../components/quotes/SearchResults';
+import NoteConflictNotice from '../../components/sync/NoteConflictNotice';
 import { useAppSelector } from '../../hooks/useStore';
 import type { TabProps } from '../../navigation/routes';
 import { layouts, space } from '../../theme';
@@ -28,6 +32,7 @@ export default function HomeScreen({
     <Page
       header={
         <View style={[layouts.row, styles.top]}>
+          <AccountButton />
           <View style={layouts.fill}>
             <PillField
               ref={field}
@@ -39,12 +44,15 @@ export default function HomeScreen({
               onChangeText={setText}
             />
           </View>
+          <SupportButton />
         </View>
       }
     >
       <SearchResults text={text} onPick={openChart} />
       <View style={[layouts.stack, text.trim() !== '' && styles.hidden]}>
+        <NoteConflictNotice />
         <MarketBar alongWith={recents} />
+        <AtALevel />
         <RecentSymbols
           symbols={recents}
           onSearch={() => field.current?.focus()}

@@ -1,11 +1,23 @@
 import type { z } from 'zod';
+import { accountSchema } from '../accountSlice';
+import { chartsSchema } from '../chartsSlice';
+import { messageDraftsSchema } from '../messages/messageDraftsSlice';
+import { messagesSchema } from '../messages/messagesSlice';
+import { purchaseSchema } from '../purchaseSlice';
 import { recentsSchema } from '../recentsSlice';
+import { socialSchema } from '../socialSlice';
 import type { AppStore, RootState } from '../store';
 import type { DeviceRecords } from './DeviceRecords';
 
 /** Slices that belong to the device, whoever is signed in. Each is one record. */
 const SCHEMAS = {
+  account: accountSchema,
+  charts: chartsSchema,
+  messageDrafts: messageDraftsSchema,
+  messages: messagesSchema,
+  purchase: purchaseSchema,
   recents: recentsSchema,
+  social: socialSchema,
 } satisfies { [Name in keyof RootState]?: z.ZodType<RootState[Name]> };
 
 type SliceName = keyof typeof SCHEMAS;

@@ -1,0 +1,36 @@
+import type { Services } from '../app/Services';
+import { createAccounts } from './accounts/firebaseAccounts';
+import { createBilling } from './billing/Billing';
+import { createCloudData } from './cloud/firebaseCloudData';
+import { createHttpClient } from './httpClient';
+import { createMarketData } from './market/MarketData';
+import { createSocial } from './social/Social';
+import { createSupport } from './support/firestoreSupport';
+
+type Connections = Parameters<typeof createAccounts>[0] & {
+  storeFront: Parameters<typeof createBilling>[0];
+};
+
+type Clients = Pick<
+  Services,
+  'marketData' | 'accounts' | 'cloudData' | 'support' | 'billing' | 'social'
+>;
+
+/** The real clients of Goldrung's servers. Every entry point uses them, at its own addresses. */
+export function createClients(connections: Connections): Clients {
+  const { firebase, functionsUrl, storeFront } = connections;
+  const accounts = createAccounts(connections);
+  const asUser = createHttpClient({
+    functionsUrl,
+    getIdToken: accounts.getIdToken,
+  });
+  return {
+    // Prices need no sign-in, so they never wait for a token.
+    marketData: createMarketData(createHttpClient({ functionsUrl })),
+    accounts,
+    cloudData: createCloudData(firebase),
+    support: createSupport(firebase),
+    billing: createBilling(storeFront, asUser),
+    social: createSocial(asUser),
+  };
+}
