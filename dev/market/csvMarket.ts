@@ -4,7 +4,11 @@ import { groups } from 'd3-array';
 import Papa from 'papaparse';
 import type { Interval } from '../../contracts/market';
 import { exchangeSuffixOf, normalizeSymbol } from '../../contracts/symbol';
-import { INTRADAY_BAR_MS, type Bar } from '../../functions/src/market/bars/bar';
+import {
+  INTRADAY_BAR_MS,
+  mergeBars,
+  type Bar,
+} from '../../functions/src/market/bars/bar';
 import { DAY_MS, type Day } from '../../functions/src/market/clock/days';
 import { exchangeOf } from '../../functions/src/market/clock/exchanges';
 import {
@@ -12,7 +16,7 @@ import {
   sessionOfTrade,
   tradingDayAt,
 } from '../../functions/src/market/clock/sessions';
-import { mergeIntoDay, type Instrument, type MarketSource } from './source';
+import type { Instrument, MarketSource } from './source';
 
 type CsvRow = Record<string, string | undefined>;
 
@@ -105,7 +109,7 @@ export function createCsvMarket(folder: string): MarketSource {
       bar => sessionOfTrade(exchange, bar.time) === 'regular',
     );
     return groups(regular, bar => tradingDayAt(exchange, bar.time)).map(
-      ([day, bars]) => mergeIntoDay(day, bars),
+      ([day, bars]) => mergeBars(day * DAY_MS, bars),
     );
   }
 

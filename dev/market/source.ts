@@ -1,5 +1,5 @@
 import type { Bar } from '../../functions/src/market/bars/bar';
-import { DAY_MS, type Day } from '../../functions/src/market/clock/days';
+import type { Day } from '../../functions/src/market/clock/days';
 
 export type Instrument = {
   symbol: string;
@@ -20,14 +20,3 @@ export type MarketSource = {
   /** The last two regular sessions, which a quote describes. */
   quoted: (symbol: string, now: number) => Bar[];
 };
-
-export function mergeIntoDay(day: Day, bars: Bar[]): Bar {
-  return {
-    time: day * DAY_MS,
-    open: bars[0].open,
-    high: Math.max(...bars.map(bar => bar.high)),
-    low: Math.min(...bars.map(bar => bar.low)),
-    close: bars[bars.length - 1].close,
-    volume: bars.reduce((total, bar) => total + bar.volume, 0),
-  };
-}

@@ -17,6 +17,8 @@ import { seededRandom } from './random';
 const FIRST_DAY = dayFromIso('1980-01-01');
 /** Each instrument closes at its listed price on this day. */
 const ANCHOR_DAY = dayFromIso('2026-03-10');
+/** After that day, prices are held closer to it, so that they stay believable. */
+const PULL_TO_ANCHOR = 0.02;
 const DAYS_A_YEAR = 252;
 const DAYS_A_QUARTER = 63;
 const FIELDS = 5;
@@ -82,15 +84,15 @@ function simulate(instrument: SampleInstrument, days: Day[]): Float64Array {
     const reports =
       kind === 'EQUITY' && index % DAYS_A_QUARTER === earningsPhase;
     ownUnrest = 0.94 * ownUnrest + 0.25 * (uniform() - 0.5);
-    momentum = 0.95 * momentum + 0.08 * (uniform() - 0.5);
+    momentum = 0.95 * momentum + 0.05 * (uniform() - 0.5);
     const spread = usual * Math.exp(0.7 * climate.unrest + ownUnrest);
     const surprise = reports ? 3 * usual * normal() : 0;
     const move =
       correlation * usual * climate.move +
       independence * spread * (normal() + momentum) -
-      pull * strayed;
+      (days[index] > ANCHOR_DAY ? PULL_TO_ANCHOR : pull) * strayed;
     const open = close + surprise + 0.2 * move + spread * (uniform() - 0.5);
-    strayed += move + surprise;
+    strayed = days[index] === ANCHOR_DAY ? 0 : strayed + move + surprise;
     close += move + surprise + growth / DAYS_A_YEAR;
 
     // How far a random walk between the open and the close reaches from their middle.

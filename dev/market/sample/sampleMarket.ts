@@ -1,12 +1,12 @@
 import { bisectLeft, bisectRight, range } from 'd3-array';
-import type { Bar } from '../../../functions/src/market/bars/bar';
+import { mergeBars, type Bar } from '../../../functions/src/market/bars/bar';
 import { DAY_MS, type Day } from '../../../functions/src/market/clock/days';
 import { exchangeOf } from '../../../functions/src/market/clock/exchanges';
 import {
   latestSession,
   tradingDayAt,
 } from '../../../functions/src/market/clock/sessions';
-import { mergeIntoDay, type MarketSource } from '../source';
+import type { MarketSource } from '../source';
 import { walkThrough, type Walk } from './dailyWalk';
 import { SAMPLE_INSTRUMENTS, type SampleInstrument } from './instruments';
 import { barsOfDay, sessionBars } from './tradingDay';
@@ -41,7 +41,10 @@ function daily(symbol: string, from: Day, now: number): Bar[] {
   const { day, closesAt } = latestSession(exchangeOf(symbol), now);
   return mapDays(symbol, from, day, (instrument, { days, barAt }, index) =>
     days[index] === day && now < closesAt
-      ? mergeIntoDay(day, sessionBars(instrument, barAt(index), 'regular', now))
+      ? mergeBars(
+          day * DAY_MS,
+          sessionBars(instrument, barAt(index), 'regular', now),
+        )
       : barAt(index),
   );
 }

@@ -9,6 +9,8 @@ import type { Random } from './random';
 export type Figures = Omit<Bar, 'time'>;
 
 const STEPS_A_BAR = 5;
+/** How far single trades scatter round the path, in steps. */
+const BID_ASK_BOUNCE = 2;
 const SECONDS_A_BAR = INTRADAY_BAR_MS / 1000;
 
 /**
@@ -19,12 +21,16 @@ function pathThrough(
   { open, high, low, close }: Figures,
   weights: number[],
   random: Random,
+  bounce = 0,
 ): number[] {
   const steps = weights.length;
   const scale = (0.6 * (high - low)) / Math.hypot(...weights);
   const walk = cumsum([0, ...weights.map(weight => weight * random.normal())]);
   const drift = (close - open - scale * walk[steps]) / steps;
-  const path = Array.from(walk, (sum, at) => open + scale * sum + drift * at);
+  const path = Array.from(
+    walk,
+    (sum, at) => open + scale * (sum + bounce * random.normal()) + drift * at,
+  );
 
   const inner = path.slice(1, -1);
   const pins = [
@@ -95,7 +101,12 @@ export function splitBar(
 /** A 5-minute bar part of the way through, with a trade each second. */
 export function formingBar(bar: Bar, now: number, random: Random): Bar {
   const seconds = Math.floor((now - bar.time) / 1000) + 1;
-  const path = pathThrough(bar, Array(SECONDS_A_BAR).fill(1), random);
+  const path = pathThrough(
+    bar,
+    Array(SECONDS_A_BAR).fill(1),
+    random,
+    BID_ASK_BOUNCE,
+  );
   const volume = Math.ceil((bar.volume * seconds) / SECONDS_A_BAR);
   return barOf(bar.time, path.slice(0, seconds), volume);
 }

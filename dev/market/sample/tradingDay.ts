@@ -30,7 +30,7 @@ function extendedFigures(
   open: number,
   close: number,
 ): Figures {
-  const reach = 0.6 * EXTENDED_MOVE * volatility;
+  const reach = EXTENDED_MOVE * volatility;
   return {
     open,
     high: roundPrice(Math.max(open, close) * (1 + reach)),

@@ -1,4 +1,5 @@
 import type { Express } from 'express';
+import { z } from 'zod';
 import {
   barsEndpoint,
   exactSearchEndpoint,
@@ -13,10 +14,12 @@ import { createDirectory } from './directory';
 import { createQuoteBoard } from './quotes/quoteBoard';
 import { notConfigured, timedOut } from './refusals';
 import { createOpenBb } from './upstream/openBb';
-import type { UpstreamSettings } from './upstream/settings';
+import type { UpstreamSettings } from './settings';
 
 /** The app gives up after 15 s, and should hear why before it does. */
 const TIMEOUT_MS = 11_000;
+
+const addressSchema = z.url({ protocol: /^https?$/ });
 
 export type MarketOptions = {
   upstream: UpstreamSettings;
@@ -37,16 +40,22 @@ function withDeadline<Value>(work: Promise<Value>, ms: number): Promise<Value> {
 
 export function createMarketApp(options: MarketOptions): Express {
   const { now, timeoutMs = TIMEOUT_MS } = options;
-  const upstream = createOpenBb(options.upstream, now, timeoutMs);
+  // A call gives up first, so that the rest of its batch can still be answered.
+  const upstream = createOpenBb(
+    options.upstream,
+    now,
+    Math.round(0.9 * timeoutMs),
+  );
   const directory = createDirectory(upstream, now);
   const quotesFor = createQuoteBoard(upstream, now);
+  const isConfigured = addressSchema.safeParse(options.upstream.url).success;
   const spend = createRateLimit(options.requestsPerMinute);
 
   const guarded = ({ endpoint, answer }: Route): Route => ({
     endpoint,
     async answer(input, caller) {
       await spend(caller.address);
-      if (!options.upstream.url) {
+      if (!isConfigured) {
         throw notConfigured();
       }
       return withDeadline(answer(input, caller), timeoutMs);

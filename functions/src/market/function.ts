@@ -6,7 +6,11 @@ import {
 } from 'firebase-functions/params';
 import { identifyByAddress } from '../http/caller';
 import { loadOnFirstRequest } from '../http/loadOnFirstRequest';
-import { DEFAULT_ROUTES } from './upstream/settings';
+import {
+  CONCURRENT_REQUESTS,
+  DEFAULT_REQUESTS_PER_MINUTE,
+  DEFAULT_ROUTES,
+} from './settings';
 
 const url = defineString('MARKET_DATA_URL', {
   default: '',
@@ -26,7 +30,7 @@ const profileRoute = defineString('MARKET_PROFILE_ROUTE', {
   default: DEFAULT_ROUTES.profile,
 });
 const requestsPerMinute = defineInt('MARKET_REQUESTS_PER_MINUTE', {
-  default: 3000,
+  default: DEFAULT_REQUESTS_PER_MINUTE,
   description: 'What one network address may ask of one instance.',
 });
 const maxInstances = defineInt('MARKET_MAX_INSTANCES', {
@@ -35,7 +39,13 @@ const maxInstances = defineInt('MARKET_MAX_INSTANCES', {
 });
 
 export const market = onRequest(
-  { secrets: [login], memory: '1GiB', cpu: 1, concurrency: 250, maxInstances },
+  {
+    secrets: [login],
+    memory: '1GiB',
+    cpu: 1,
+    concurrency: CONCURRENT_REQUESTS,
+    maxInstances,
+  },
   loadOnFirstRequest(async () => {
     const { createMarketApp } = await import('./app');
     return createMarketApp({

@@ -3,7 +3,7 @@ import { Refusal } from '../http/Refusal';
 export function notConfigured(): Refusal {
   return new Refusal(
     'not-configured',
-    'Market data is not set up: the server has no MARKET_DATA_URL.',
+    'Market data is not set up: the server has no valid MARKET_DATA_URL.',
   );
 }
 

@@ -94,7 +94,7 @@ export function createHistory(
     const keys = depths.map(depth => `${symbol} ${interval} ${depth}`);
     // The deepest fresh series is also the newest: it makes shallower loads needless.
     const series =
-      keys.map(cache.getIfFresh).findLast(Boolean) ??
+      keys.map(cache.getIfFresh).findLast(known => known?.bars.time.length) ??
       (await cache.get(keys[0], (_, previous) =>
         load(request, Math.max(FIRST_DAY, today - depths[0]), previous),
       ));

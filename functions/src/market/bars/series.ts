@@ -8,7 +8,7 @@ import { DAY_MS, dayFromIso, isoFromTime, type Day } from '../clock/days';
 import { exchangeOf, type Exchange } from '../clock/exchanges';
 import { localDayAt, offsetAt } from '../clock/localTime';
 import { sessionOfTrade, settledUntil } from '../clock/sessions';
-import type { Bar } from './bar';
+import { INTRADAY_BAR_MS, mergeBars, type Bar } from './bar';
 import { findStrayPrints } from './strayPrints';
 
 function toColumns(bars: Bar[]): BarColumns {
@@ -20,6 +20,17 @@ function toColumns(bars: Bar[]): BarColumns {
     close: bars.map(bar => bar.close),
     volume: bars.map(bar => bar.volume),
   };
+}
+
+/** The vendor can add the latest trade as a row of its own, stamped to the second. */
+function onFiveMinuteGrid(bars: Bar[]): Bar[] {
+  const slots = new Map<number, Bar>();
+  for (const bar of bars) {
+    const time = bar.time - (bar.time % INTRADAY_BAR_MS);
+    const earlier = slots.get(time);
+    slots.set(time, mergeBars(time, earlier ? [earlier, bar] : [bar]));
+  }
+  return [...slots.values()];
 }
 
 function intradayParts(
@@ -51,7 +62,7 @@ export function buildSeries(
     symbol,
     interval,
     ...(interval === '5m'
-      ? intradayParts(bars, exchange)
+      ? intradayParts(onFiveMinuteGrid(bars), exchange)
       : { bars: toColumns(bars), strayTimes: [] }),
     utcOffset: offsetAt(exchange.zone, fetchedAt),
     settledUntil: isoFromTime(settledUntil(exchange, fetchedAt)),

@@ -4,7 +4,8 @@ import { exchangeOf } from '../clock/exchanges';
 import { localDayAt } from '../clock/localTime';
 import { latestSession, settledUntil } from '../clock/sessions';
 import { createSharedCache, valueOf } from '../sharedCache';
-import type { BySymbol, Upstream } from '../upstream/openBb';
+import type { BySymbol } from '../upstream/isolateFault';
+import type { Upstream } from '../upstream/openBb';
 import type { QuoteRow } from '../upstream/rows';
 import type { Evidence } from './sessionFigures';
 

@@ -9,7 +9,7 @@ import { assembleQuote } from './assembleQuote';
 import { createEvidenceGatherer } from './gatherEvidence';
 
 /** Just under the app's fastest refresh, so that each one brings a new price. */
-const FRESH_MS = 4_600;
+const FRESH_MS = 4_800;
 const FRESH_WHILE_CLOSED_MS = 30_000;
 /** How old a cached quote may be and still stand in for a missing one. */
 const STAND_BY_MS = MINUTE_MS;
@@ -20,6 +20,12 @@ function freshUntil(symbol: string, time: number): number {
     time + FRESH_MS,
     Math.min(quietEnd, time + FRESH_WHILE_CLOSED_MS),
   );
+}
+
+function ifRecent(quote: Quote | null | undefined, time: number): Quote | null {
+  return quote && time - Date.parse(quote.fetchedAt) <= STAND_BY_MS
+    ? quote
+    : null;
 }
 
 /** When 5-minute bars come back empty, the close must not displace a later trade. */
@@ -44,7 +50,8 @@ export function createQuoteBoard(
     const time = now();
     const entries = await cache.getMany(symbols, missing => {
       const evidenceOf = gatherEvidence(missing, time);
-      return async (symbol, previous = null) => {
+      return async (symbol, cached) => {
+        const previous = ifRecent(cached, time);
         const evidence = await evidenceOf(symbol);
         const quote = evidence && assembleQuote(evidence);
         return quote && !losesExtendedPrice(quote, previous)
@@ -53,13 +60,13 @@ export function createQuoteBoard(
       };
     });
 
-    const failure = entries.find(entry => entry.failure)?.failure;
-    if (failure && entries.every(entry => entry.failure || !entry.value)) {
-      throw failure;
+    // A few failures cost only their own rows. More is an outage, and the app must hear of it.
+    const failures = entries.flatMap(entry => entry.failure ?? []);
+    const successes = entries.filter(entry => entry.value && !entry.failure);
+    if (failures.length > successes.length) {
+      throw failures[0];
     }
-    const quotes = entries.map(({ value }) =>
-      value && time - Date.parse(value.fetchedAt) <= STAND_BY_MS ? value : null,
-    );
+    const quotes = entries.map(entry => ifRecent(entry.value, time));
     return {
       quotes: quotes.filter(quote => quote !== null),
       unavailable: [

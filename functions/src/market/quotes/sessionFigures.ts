@@ -63,14 +63,14 @@ function fromDailyBars(days: Bar[]): SessionFigures {
  */
 export function sessionFigures(evidence: Evidence): SessionFigures | null {
   const { time, exchange, row, days, intraday } = evidence;
+  if (days.length === 0) {
+    return null;
+  }
   const trade = intraday.findLast(
     bar => sessionOfTrade(exchange, bar.time) === 'regular',
   );
   const tradeDay = trade ? latestSession(exchange, trade.time).day : -Infinity;
   const day = Math.max(tradeDay, ...days.map(bar => bar.time / DAY_MS));
-  if (day === -Infinity) {
-    return null;
-  }
   const earlier = days.filter(bar => bar.time < day * DAY_MS);
   const daily = days.at(earlier.length);
   const isToday = day === tradingDayAt(exchange, time);

@@ -4,6 +4,7 @@ import type { Bar } from '../bars/bar';
 import { DAY_MS, isoFromDay, type Day } from '../clock/days';
 import { exchangeOf } from '../clock/exchanges';
 import { throttled, upstreamFault } from '../refusals';
+import { isolateFault, type BySymbol } from './isolateFault';
 import {
   profileRowSchema,
   quoteRowSchema,
@@ -17,16 +18,13 @@ import {
   DEFAULT_ROUTES,
   type RouteName,
   type UpstreamSettings,
-} from './settings';
+} from '../settings';
 import { createTransport, mentionsThrottling, type Reply } from './transport';
 
 export const SEARCH_RESULTS = 30;
 
 /** OpenBB downloads a call's symbols one after another, so calls are kept small. */
 const SYMBOLS_PER_BARS_CALL = 10;
-
-/** Reads one symbol's part of a batch, and rejects if that part failed. */
-export type BySymbol<Value> = (symbol: string) => Promise<Value>;
 
 export type Upstream = {
   search: (query: string) => Promise<Listing[]>;
@@ -63,12 +61,16 @@ export function createOpenBb(
     schema: z.ZodType<Row>,
     symbols: string[],
   ): BySymbol<{ row: Row | null; hasFailed: boolean }> {
-    const batch = call(route, { symbol: symbols.join(',') }).then(reply => ({
-      rows: new Map(readRows(schema, reply.rows).map(row => [row.symbol, row])),
-      warnings: reply.warnings.join(' '),
-    }));
+    const replyFor = isolateFault(symbols, async group => {
+      const reply = await call(route, { symbol: group.join(',') });
+      const rows = readRows(schema, reply.rows);
+      return {
+        rows: new Map(rows.map(row => [row.symbol, row])),
+        warnings: reply.warnings.join(' '),
+      };
+    });
     return async symbol => {
-      const { rows, warnings } = await batch;
+      const { rows, warnings } = await replyFor(symbol);
       const row = rows.get(symbol) ?? null;
       if (!row && mentionsThrottling(warnings)) {
         throw throttled();
@@ -76,6 +78,27 @@ export function createOpenBb(
       const hasFailed = !row && warnings.split(/[\s:']/).includes(symbol);
       return { row, hasFailed };
     };
+  }
+
+  async function callBars(
+    symbols: string[],
+    interval: Interval,
+    from: Day,
+  ): Promise<(symbol: string) => BarRow[]> {
+    const reply = await call('bars', {
+      symbol: symbols.join(','),
+      interval,
+      start_date: isoFromDay(from),
+      // The default is the server's own date, when Sydney may be a day ahead.
+      end_date: isoFromDay(Math.floor(now() / DAY_MS) + 2),
+      extended_hours: String(interval === '5m'),
+      adjustment: 'splits_only',
+      include_actions: 'false',
+    });
+    const rows = reply.rows as BarRow[];
+    // Rows name their symbol only when several were asked for.
+    return symbol =>
+      symbols.length > 1 ? rows.filter(row => row?.symbol === symbol) : rows;
   }
 
   return {
@@ -106,28 +129,18 @@ export function createOpenBb(
     },
 
     bars(symbols, interval, from) {
-      const replies: Record<number, Promise<Reply>> = {};
+      const size = SYMBOLS_PER_BARS_CALL;
+      const groups = Array.from(
+        { length: Math.ceil(symbols.length / size) },
+        (_, index) =>
+          isolateFault(symbols.slice(index * size, (index + 1) * size), group =>
+            callBars(group, interval, from),
+          ),
+      );
       return async symbol => {
-        const position = symbols.indexOf(symbol);
-        const first = position - (position % SYMBOLS_PER_BARS_CALL);
-        const group = symbols.slice(first, first + SYMBOLS_PER_BARS_CALL);
-        replies[first] ??= call('bars', {
-          symbol: group.join(','),
-          interval,
-          start_date: isoFromDay(from),
-          // The default is the server's own date, when Sydney is a day ahead.
-          end_date: isoFromDay(Math.floor(now() / DAY_MS) + 2),
-          extended_hours: String(interval === '5m'),
-          adjustment: 'splits_only',
-          include_actions: 'false',
-        });
-        const rows = (await replies[first]).rows as BarRow[];
-        return readBars(
-          // Rows name their symbol only when several were asked for.
-          group.length > 1 ? rows.filter(row => row?.symbol === symbol) : rows,
-          interval,
-          exchangeOf(symbol).zone,
-        );
+        const replyFor = groups[Math.floor(symbols.indexOf(symbol) / size)];
+        const rowsOf = await replyFor(symbol);
+        return readBars(rowsOf(symbol), interval, exchangeOf(symbol).zone);
       };
     },
   };

@@ -114,14 +114,26 @@ function readBarTime(stamp: string, interval: Interval, zone: string): number {
 /** Read without a schema, which takes several times as long over a whole history. */
 export type BarRow = Record<string, unknown> | null;
 
+/** Such a price was computed, as by adjusting, so the rest of its bar is exact too. */
+function hasFullPrecision(value: unknown): boolean {
+  return (
+    typeof value === 'number' &&
+    Math.fround(value) !== value &&
+    Math.round(value * 1e8) / 1e8 !== value
+  );
+}
+
 function readBar(row: BarRow, interval: Interval, zone: string): Bar | null {
+  const { date, open, high, low, close, volume } = row ?? {};
+  const isExact = [open, high, low, close].some(hasFullPrecision);
+  const read = isExact ? readFigure : readPrice;
   const bar = {
-    time: readBarTime(String(row?.date), interval, zone),
-    open: readPrice(row?.open) ?? NaN,
-    high: readPrice(row?.high) ?? NaN,
-    low: readPrice(row?.low) ?? NaN,
-    close: readPrice(row?.close) ?? NaN,
-    volume: readFigure(row?.volume) ?? 0,
+    time: readBarTime(String(date), interval, zone),
+    open: read(open) ?? NaN,
+    high: read(high) ?? NaN,
+    low: read(low) ?? NaN,
+    close: read(close) ?? NaN,
+    volume: readFigure(volume) ?? 0,
   };
   return Number.isNaN(bar.time + bar.open + bar.high + bar.low + bar.close)
     ? null

@@ -1,3 +1,9 @@
+/** Room for several scans of long lists, or 250 phones behind one address. */
+export const DEFAULT_REQUESTS_PER_MINUTE = 3000;
+
+/** For one instance. Few, busy instances share their caches best. */
+export const CONCURRENT_REQUESTS = 250;
+
 /** Each is a path below /api/v1, with its provider and any other fixed parameters. */
 export const DEFAULT_ROUTES = {
   search: '/yfinance/search?provider=yfinance',

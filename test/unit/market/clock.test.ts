@@ -1,0 +1,120 @@
+import { readFileSync } from 'node:fs';
+import { range } from 'd3-array';
+import { EXCHANGE_SUFFIXES } from '../../../contracts/symbol';
+import {
+  dayFromIso,
+  isWeekend,
+  isoFromDay,
+} from '../../../functions/src/market/clock/days';
+import { exchangeOf } from '../../../functions/src/market/clock/exchanges';
+import { offsetAt } from '../../../functions/src/market/clock/localTime';
+import { newYorkDayKind } from '../../../functions/src/market/clock/newYorkCalendar';
+import {
+  latestSession,
+  quietUntil,
+  sessionAt,
+  sessionOfTrade,
+  settledUntil,
+} from '../../../functions/src/market/clock/sessions';
+
+const utc = text => Date.parse(`${text}Z`);
+
+test('the New York rules give the published calendar for 2024 to 2028', () => {
+  const published = readFileSync('test/fixtures/xnys-sessions.csv', 'utf8');
+  const columns = { closed: 'closed,', half: 'early,13:00' };
+  const computed = range(dayFromIso('2024-01-01'), dayFromIso('2029-01-01'))
+    .filter(day => !isWeekend(day) && newYorkDayKind(day) !== 'full')
+    .map(day => `${isoFromDay(day)},${columns[newYorkDayKind(day)]}`);
+  expect(computed).toEqual(published.trim().split(/\r?\n/).slice(1));
+});
+
+test.each(['2008-03-21', '2035-03-23', '2038-04-23', '2049-04-16'])(
+  'Good Friday %s is a holiday',
+  date => expect(newYorkDayKind(dayFromIso(date))).toBe('closed'),
+);
+
+test.each([
+  ['MSFT', '2025-03-07T13:45', 'pre'],
+  ['MSFT', '2025-03-10T13:45', 'regular'],
+  ['MSFT', '2025-03-10T07:59', 'closed'],
+  ['MSFT', '2025-03-10T08:00', 'pre'],
+  ['MSFT', '2025-03-10T20:00', 'post'],
+  ['MSFT', '2025-03-11T00:00', 'closed'],
+  ['MSFT', '2025-03-08T00:30', 'post'],
+  ['MSFT', '2025-03-09T15:00', 'closed'],
+  ['MSFT', '2025-01-09T15:00', 'closed'],
+  ['BRK-B', '2025-07-03T16:59', 'regular'],
+  ['BRK-B', '2025-07-03T17:00', 'post'],
+  ['BRK-B', '2025-07-03T21:00', 'closed'],
+  ['^GSPC', '2025-03-10T12:00', 'closed'],
+  ['^VIX', '2025-03-10T12:00', 'regular'],
+  ['VOD.L', '2025-03-10T16:15', 'regular'],
+  ['VOD.L', '2025-04-10T16:15', 'closed'],
+  ['^FTSE', '2025-07-04T10:00', 'regular'],
+  ['0005.HK', '2025-03-10T03:59', 'regular'],
+  ['0005.HK', '2025-03-10T04:30', 'closed'],
+  ['^N225', '2025-03-10T03:00', 'closed'],
+  ['7203.T', '2025-03-10T06:15', 'regular'],
+  ['J&KBANK.NS', '2025-03-10T03:45', 'regular'],
+  ['BHP.AX', '2025-01-12T23:00', 'regular'],
+  ['AIR.NZ', '2025-09-28T21:00', 'regular'],
+  ['CL=F', '2025-03-09T21:59', 'closed'],
+  ['CL=F', '2025-03-09T22:00', 'regular'],
+  ['CL=F', '2025-03-10T21:30', 'closed'],
+  ['CL=F', '2025-03-14T22:30', 'closed'],
+  ['GBPUSD=X', '2025-03-11T02:00', 'regular'],
+  ['GBPUSD=X', '2025-03-14T22:30', 'closed'],
+  ['BTC-USD', '2025-03-09T03:00', 'regular'],
+])('%s at %s UTC is %s', (symbol, time, session) => {
+  expect(sessionAt(exchangeOf(symbol), utc(time))).toBe(session);
+});
+
+test.each(EXCHANGE_SUFFIXES)('.%s opens in its own morning', suffix => {
+  const exchange = exchangeOf(`ABC.${suffix}`);
+  const { opensAt } = latestSession(exchange, utc('2025-06-15T00:00'));
+  const opening = new Date(opensAt).toLocaleString('en-GB', {
+    timeZone: exchange.zone,
+  });
+  expect(opening).toMatch(/^13\/06\/2025, (08|09|10):/);
+  expect(sessionAt(exchange, opensAt - 1)).toBe('closed');
+  expect(sessionAt(exchange, opensAt)).toBe('regular');
+});
+
+test.each([
+  ['MSFT', '2025-11-01T00:30', -240],
+  ['MSFT', '2025-11-03T09:00', -300],
+  ['VOD.L', '2025-01-10T12:00', 0],
+  ['M&M.NS', '2025-01-10T12:00', 330],
+  ['BHP.AX', '2025-10-05T23:00', 660],
+])('%s at %s UTC is %i minutes from UTC', (symbol, time, offset) => {
+  expect(offsetAt(exchangeOf(symbol).zone, utc(time))).toBeCloseTo(offset);
+});
+
+test.each([
+  ['an overnight trade', 'MSFT', '2027-01-06T03:00', 'pre'],
+  ['a Sunday night trade', 'MSFT', '2027-01-04T02:30', 'pre'],
+  ['a late report', 'MSFT', '2027-01-06T01:00', 'post'],
+  ['a closing auction', 'VOD.L', '2027-01-05T16:35', 'regular'],
+])('%s of %s at %s UTC counts as %s', (_, symbol, time, session) => {
+  expect(sessionOfTrade(exchangeOf(symbol), utc(time))).toBe(session);
+});
+
+test.each([
+  ['MSFT', '2025-07-02T12:00', '2025-07-02T13:30'],
+  ['MSFT', '2025-07-02T15:00', '2025-07-02T20:40'],
+  ['MSFT', '2025-07-02T20:10', '2025-07-02T20:40'],
+  ['MSFT', '2025-07-03T18:00', '2025-07-07T13:30'],
+  ['0005.HK', '2025-07-02T04:30', '2025-07-02T08:40'],
+  ['BTC-USD', '2025-07-05T15:00', '2025-07-06T00:00'],
+])('daily bars of %s at %s UTC are settled until %s', (symbol, time, end) => {
+  expect(settledUntil(exchangeOf(symbol), utc(time))).toBe(utc(end));
+});
+
+test.each([
+  ['MSFT', '2025-07-05T12:00', '2025-07-07T08:00'],
+  ['MSFT', '2025-07-02T12:00', '2025-07-02T12:00'],
+  ['VOD.L', '2025-07-02T15:45', '2025-07-02T15:45'],
+  ['0005.HK', '2025-07-02T04:55', '2025-07-02T04:55'],
+])('the price of %s at %s UTC can next move at %s', (symbol, time, end) => {
+  expect(quietUntil(exchangeOf(symbol), utc(time))).toBe(utc(end));
+});

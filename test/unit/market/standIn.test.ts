@@ -1,0 +1,51 @@
+import { startMarketStandIn } from '../../../dev/market/standIn';
+
+let standIn;
+beforeAll(async () => {
+  const now = () => Date.parse('2026-03-11T21:00:00Z');
+  standIn = await startMarketStandIn({ now });
+});
+afterAll(() => standIn.close());
+
+const get = path => fetch(`${standIn.url}/api/v1/yfinance${path}`);
+const rowsOf = async path =>
+  (await (await get(`${path}&provider=yfinance`)).json()).results;
+const BARS = '/equity/price/historical';
+
+test.each([
+  ['/search?query=APP', 422],
+  ['/search?query=XYZQQ&provider=yfinance', 204],
+  ['/equity/profile?symbol=XYZQQ&provider=yfinance', 204],
+  [`${BARS}?symbol=XYZQQ&provider=yfinance`, 204],
+  ['/equity/price/quote?symbol=XYZQQ&provider=yfinance', 200],
+  ['/news?provider=yfinance', 404],
+])('%s answers %i', async (path, status) => {
+  expect((await get(path)).status).toBe(status);
+});
+
+test('quote rows come out of order, and a fund’s has no price', async () => {
+  const [fund, stock] = await rowsOf('/equity/price/quote?symbol=MSFT,QQQ');
+  expect(fund).not.toHaveProperty('last_price');
+  expect(stock).toMatchObject({ symbol: 'MSFT', exchange: 'NMS' });
+  const [today] = await rowsOf(`${BARS}?symbol=MSFT&start_date=2026-03-11`);
+  expect(today.close).toBe(Math.fround(stock.last_price));
+});
+
+test('an end date equal to the start is ignored', async () => {
+  const dates = 'start_date=2026-03-10&end_date=2026-03-10';
+  const rows = await rowsOf(`${BARS}?symbol=MSFT&${dates}`);
+  expect(rows.map(row => row.date)).toEqual(['2026-03-10', '2026-03-11']);
+});
+
+test.each([
+  ['false', '2026-01-12T09:30:00'],
+  ['true', '2026-01-12T04:00:00'],
+])(
+  'with extended_hours=%s, 5-minute bars go back 58 days to %s on the wall clock',
+  async (extended, first) => {
+    const query = `interval=5m&start_date=2025-01-01&extended_hours=${extended}`;
+    const [row] = await rowsOf(`${BARS}?symbol=MSFT&${query}`);
+    expect(row.date).toBe(first);
+    expect(row).not.toHaveProperty('symbol');
+  },
+);
