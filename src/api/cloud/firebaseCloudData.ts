@@ -29,6 +29,7 @@ async function call<Result>(request: () => Promise<Result>): Promise<Result> {
   }
 }
 
+/** The parts that import Firestore are required on first use, so a guest never loads it. */
 export function createCloudData({
   auth,
   openFirestore,
@@ -45,12 +46,14 @@ export function createCloudData({
         return Number(claims.iat) * 1000;
       }),
     async watch(uid, since, watcher) {
-      const { watchAccount } = await import('./watchAccount');
+      const {
+        watchAccount,
+      }: typeof import('./watchAccount') = require('./watchAccount');
       return watchAccount(await openFirestore(), uid, since, watcher);
     },
     save: (uid, write) =>
       call(async () => {
-        const { saveCopy } = await import('./saveCopy');
+        const { saveCopy }: typeof import('./saveCopy') = require('./saveCopy');
         return saveCopy(await openFirestore(), uid, write);
       }),
   };

@@ -63,7 +63,7 @@ export function planFor(
 
 function withStampsUpTo(content: Content, latest: number): Content {
   const cap = (stamp: number): number => Math.min(stamp, latest);
-  const capped = { ...content, updatedAt: latest };
+  const capped = { ...content, updatedAt: cap(content.updatedAt) };
   if (isList(capped) || isSettings(capped)) {
     capped.changedAt = mapValues(capped.changedAt, cap);
   }
@@ -80,22 +80,21 @@ function withStampsUpTo(content: Content, latest: number): Content {
   return capped;
 }
 
+/** More than a slow reply from the server could explain. */
+const FAR_AHEAD_MS = 60_000;
+
+export const isFarAhead = ({ content }: LocalDocument, now: number): boolean =>
+  content.updatedAt > now + FAR_AHEAD_MS;
+
 /** Edits that a fast clock put in the future count as made now, or the cloud would refuse them. */
-export function beforeSending(
+export function withFutureCapped(
   document: LocalDocument,
-  serverNow: number,
+  serverTime: number,
 ): LocalDocument {
-  if (!document.queued) {
+  const { content, queued } = document;
+  if (!queued || !isFarAhead(document, serverTime)) {
     return document;
   }
-  const { fromGuest, ...queued } = document.queued;
-  const latest = Math.max(serverNow, queued.cloudStamp + 1);
-  if (document.content.updatedAt > latest) {
-    return {
-      ...document,
-      queued,
-      content: withStampsUpTo(document.content, latest),
-    };
-  }
-  return fromGuest ? { ...document, queued } : document;
+  const latest = Math.max(serverTime, queued.cloudStamp + 1);
+  return { ...document, content: withStampsUpTo(content, latest) };
 }

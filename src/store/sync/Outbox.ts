@@ -4,7 +4,7 @@ import { waitAfter } from '../../api/market/BackOff';
 import { isTombstone } from '../../domain/sync/content';
 import type { AppStore } from '../store';
 import { selectDocuments } from '../userData/selectors';
-import { measureClock, sendDocument } from './cloudCalls';
+import { checkStamps, sendDocument } from './cloudCalls';
 import { selectQueue } from './selectors';
 import { syncChanged } from './syncSlice';
 
@@ -83,12 +83,10 @@ export class Outbox {
   }
 
   private async sendRound(): Promise<void> {
-    if (this.dueKeys().some(key => this.failures.has(key))) {
-      // A clock that was changed since it was measured is one cause of refusals.
-      await this.store.dispatch(measureClock(this.uid));
-    }
     const documents = selectDocuments(this.store.getState());
     const keys = this.dueKeys();
+    const afterFailure = keys.some(key => this.failures.has(key));
+    await this.store.dispatch(checkStamps(this.uid, keys, afterFailure));
     // Deletions go first, as one may make room for another list.
     for (const deleted of [true, false]) {
       await this.limit.map(

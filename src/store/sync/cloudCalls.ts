@@ -1,10 +1,11 @@
 import { idIn } from '../../domain/sync/content';
-import { leavingOut } from '../../domain/sync/outgoing';
+import { isFarAhead, leavingOut } from '../../domain/sync/outgoing';
 import type { AppThunk } from '../store';
 import { selectOwner } from '../userData/selectors';
 import {
   clockMeasured,
   received,
+  futureCapped,
   sendingBegan,
 } from '../userData/userDataSlice';
 import { selectQueue } from './selectors';
@@ -12,7 +13,8 @@ import { selectQueue } from './selectors';
 /** The server tells only whole seconds, so a clock this close is the better of the two. */
 const CLOCK_TOLERANCE_MS = 2000;
 
-export function measureClock(uid: string): AppThunk<Promise<void>> {
+/** Corrects the stamps of edits yet to be made. Resolves to the server's time. */
+export function measureClock(uid: string): AppThunk<Promise<number>> {
   return async (dispatch, getState, { services }) => {
     const asked = services.deviceClock();
     const serverTime = await services.cloudData.serverTime(uid);
@@ -23,6 +25,25 @@ export function measureClock(uid: string): AppThunk<Promise<void>> {
     if (selectOwner(getState()) === uid) {
       dispatch(clockMeasured(isRight ? 0 : serverTime - answered));
     }
+    return serverTime;
+  };
+}
+
+/** The clock may have been changed since it was measured, so only the server's word caps a stamp. */
+export function checkStamps(
+  uid: string,
+  keys: string[],
+  afterFailure: boolean,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    const { documents, account } = getState().userData;
+    const now = services.deviceClock() + account.clockOffsetMs;
+    if (afterFailure || keys.some(key => isFarAhead(documents[key], now))) {
+      const serverTime = await dispatch(measureClock(uid));
+      if (selectOwner(getState()) === uid) {
+        dispatch(futureCapped(serverTime));
+      }
+    }
   };
 }
 
@@ -32,7 +53,7 @@ export function sendDocument(
   key: string,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services, records }) => {
-    dispatch(sendingBegan({ key, deviceTime: services.deviceClock() }));
+    dispatch(sendingBegan(key));
     const plan = selectQueue(getState()).get(key);
     if (!plan?.edits) {
       return;

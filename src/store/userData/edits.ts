@@ -50,7 +50,10 @@ const tombstone = (updatedAt: number): Tombstone => ({
 function edit(key: string, change: (stamp: number) => Content): AppThunk {
   return (dispatch, getState, { services }) => {
     const { documents, account } = getState().userData;
-    const before = documents[key]?.content;
+    const before =
+      key === SETTINGS_KEY
+        ? selectSettings(getState())
+        : documents[key]?.content;
     const now = services.deviceClock() + account.clockOffsetMs;
     const content = change(Math.max(now, (before?.updatedAt ?? 0) + 1));
     if (content !== before) {

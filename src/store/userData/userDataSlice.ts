@@ -9,7 +9,7 @@ import {
 } from '../../domain/sync/content';
 import { afterReceiving } from '../../domain/sync/incoming';
 import { afterEdit, type LocalDocument } from '../../domain/sync/localDocument';
-import { beforeSending } from '../../domain/sync/outgoing';
+import { withFutureCapped } from '../../domain/sync/outgoing';
 
 export const accountFactsSchema = z.object({
   profile: profileSchema,
@@ -68,16 +68,16 @@ export const userDataSlice = createSlice({
     clockMeasured({ account }, { payload: offsetMs }: PayloadAction<number>) {
       account.clockOffsetMs = offsetMs;
     },
-    sendingBegan(
-      { documents, account },
-      {
-        payload: { key, deviceTime },
-      }: PayloadAction<{ key: string; deviceTime: number }>,
+    futureCapped(
+      { documents },
+      { payload: serverTime }: PayloadAction<number>,
     ) {
-      documents[key] = beforeSending(
-        plain(documents)[key],
-        deviceTime + account.clockOffsetMs,
-      );
+      for (const [key, document] of Object.entries(plain(documents))) {
+        documents[key] = withFutureCapped(document, serverTime);
+      }
+    },
+    sendingBegan({ documents }, { payload: key }: PayloadAction<string>) {
+      delete documents[key].queued?.fromGuest;
     },
     received({ documents, account }, { payload }: PayloadAction<CloudChanges>) {
       for (const copy of payload.copies) {
@@ -99,6 +99,7 @@ export const {
   annotated,
   lostTextDismissed,
   clockMeasured,
+  futureCapped,
   sendingBegan,
   received,
 } = userDataSlice.actions;

@@ -1,0 +1,178 @@
+import fc from 'fast-check';
+import { listKey, noteKey, SETTINGS_KEY } from '../../src/domain/sync/content';
+import * as edits from '../../src/store/userData/edits';
+import {
+  selectDocuments,
+  selectLists,
+  selectNote,
+  selectOwner,
+  selectSettings,
+  symbolsOf,
+} from '../../src/store/userData/selectors';
+import { listing } from './phone';
+
+const MINUTE = 60_000;
+const SYMBOLS = [...'ABCDEFGHIJKLMN'];
+const NOTED = ['MSFT', '^RUT'];
+const CLOCK_ERRORS = [0, 4, -4, 90, -90, 600_000, -600_000].map(
+  n => n * MINUTE,
+);
+const pick = (things, n) => things[n % things.length];
+
+// Each makes one edit, and says which parts of which document now hold what.
+// `replaced` is given where values are unique: it names the edit that the user saw and overwrote.
+const EDITS = {
+  createList({ dispatch }, { text }) {
+    const id = dispatch(edits.createList({ name: text, tagColor: '#2A9CFF' }));
+    return { key: listKey(id), parts: ['name'], value: text };
+  },
+  saveNote({ dispatch, select }, { n, text }) {
+    const symbol = pick(NOTED, n);
+    const replaced = select(selectNote, symbol)?.body;
+    dispatch(text ? edits.saveNote(symbol, text) : edits.deleteNote(symbol));
+    return { key: noteKey(symbol), parts: ['body'], value: text, replaced };
+  },
+  deleteNote: (phone, { n }) => EDITS.saveNote(phone, { n }),
+  changeSetting({ dispatch, select }, { n, text }) {
+    const [part, value] = pick(
+      [
+        ['browserHome', text],
+        ['marketBarSymbols', [text]],
+      ],
+      n,
+    );
+    const replaced = String(select(selectSettings)[part]);
+    dispatch(edits.changeSettings({ [part]: value }));
+    return { key: SETTINGS_KEY, parts: [part], value: text, replaced };
+  },
+};
+
+const LIST_EDITS = {
+  renameList({ dispatch }, { text }, list) {
+    dispatch(edits.changeList(list.id, { name: text }));
+    return { parts: ['name'], value: text, replaced: list.name };
+  },
+  moveList({ dispatch }, { n }, list) {
+    dispatch(edits.moveList(list.id, n % 3));
+    return { parts: [] };
+  },
+  deleteList({ dispatch }, _step, list) {
+    dispatch(edits.deleteList(list.id));
+    return { parts: [] };
+  },
+  addSymbols({ dispatch }, { n }, list) {
+    const symbols = SYMBOLS.slice(n % 13).slice(0, 1 + (n % 8));
+    dispatch(edits.addSymbols(list.id, symbols.map(listing)));
+    return {
+      parts: symbols.filter(symbol => !list.watchItems[symbol]),
+      value: 'listed',
+    };
+  },
+  removeSymbol({ dispatch }, { n }, list) {
+    const symbol = pick(symbolsOf(list), n);
+    dispatch(edits.removeSymbol(list.id, symbol));
+    return { parts: [symbol] };
+  },
+  moveSymbol({ dispatch }, { n }, list) {
+    const symbol = pick(symbolsOf(list), n);
+    dispatch(edits.moveSymbol(list.id, symbol, n % 5));
+    return { parts: [symbol], value: 'listed' };
+  },
+};
+
+const EVENTS = {
+  setSectors: ({ dispatch, select }) =>
+    select(selectLists).forEach(({ id }) =>
+      dispatch(edits.setSectors(id, { A: 'Energy', F: null })),
+    ),
+  goOffline: phone => phone.setOnline(false),
+  goOnline: phone => phone.setOnline(true),
+  restart: phone => phone.restart(),
+  signOut: phone => phone.signOut(),
+  signIn: (phone, _n, world) => phone.signIn(world.uid),
+  setFault: (phone, n) =>
+    (phone.fault = pick([null, 'lost replies', 'outage', 'refusals'], n)),
+  setClock: (phone, n) => (phone.clockErrorMs = pick(CLOCK_ERRORS, n)),
+  buyOrRefund: (_phone, n, world) => world.setFull(n % 2 === 0),
+};
+
+const FREQUENT = [
+  'addSymbols',
+  'addSymbols',
+  'removeSymbol',
+  'saveNote',
+  'signIn',
+];
+
+export const histories = (minLength, maxLength) =>
+  fc.array(
+    fc.record({
+      kind: fc.constantFrom(
+        ...Object.keys({ ...EDITS, ...LIST_EDITS, ...EVENTS }),
+        ...FREQUENT,
+      ),
+      phone: fc.nat(2),
+      n: fc.nat(999),
+      waitMs: fc.constantFrom(0, 30, 400, 1050, 2500),
+    }),
+    { minLength, maxLength, size: 'max' },
+  );
+
+function makeEdit(phone, step) {
+  const before = phone.select(selectDocuments);
+  // Half of the edits go to the first list, so that phones often meet there.
+  const list = pick(phone.select(selectLists), Math.max(0, step.n - 500));
+  const made =
+    EDITS[step.kind]?.(phone, step) ??
+    (list && {
+      key: listKey(list.id),
+      ...LIST_EDITS[step.kind](phone, step, list),
+    });
+  const content = phone.select(selectDocuments)[made?.key]?.content;
+  return content?.updatedAt === before[made?.key]?.content.updatedAt
+    ? null
+    : { ...made, content };
+}
+
+/** Plays the steps on the world's three phones. Returns the edits that they accepted, in order. */
+export async function play(steps, world) {
+  const guestVisits = [0, 0, 0];
+  let accepted = [];
+  const opening = { kind: 'createList', phone: 0, n: 0, waitMs: 2500 };
+
+  for (const [index, step] of [opening, ...steps].entries()) {
+    const phone = world.phones[step.phone];
+    const isGuest = phone.select(selectOwner) === null;
+    guestVisits[step.phone] += isGuest ? 0 : 1;
+    const author = `${step.phone} ${isGuest ? guestVisits[step.phone] : 'account'}`;
+
+    await EVENTS[step.kind]?.(phone, step.n, world);
+    const edit =
+      !EVENTS[step.kind] && makeEdit(phone, { ...step, text: `T${index}` });
+    if (edit?.content) {
+      const { content, ...facts } = edit;
+      accepted.push({
+        ...facts,
+        index,
+        author,
+        isGuest,
+        deletes: 'deleted' in content,
+        stamp: content.updatedAt,
+        time: Date.now(),
+      });
+    } else if (edit) {
+      // A guest's deletion takes back that guest's own edits, and nothing else.
+      accepted = accepted.filter(
+        other => other.author !== author || other.key !== edit.key,
+      );
+    }
+    await world.wait(step.waitMs);
+  }
+
+  for (const phone of world.phones) {
+    phone.fault = null;
+    phone.signIn(world.uid);
+    phone.setOnline(true);
+  }
+  return accepted;
+}

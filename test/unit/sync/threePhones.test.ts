@@ -1,0 +1,48 @@
+import fc from 'fast-check';
+import { createFakeCloud } from '../../fakes/cloudData';
+import { launchPhone } from '../../support/phone';
+import { histories, play } from '../../support/syncHistory';
+import { expectConverged, expectNothingLost } from '../../support/syncPromises';
+
+const numRuns = Number(process.env.SYNC_HISTORIES ?? 200);
+const uid = 'trader';
+const latencies = fc.array(fc.constantFrom(5, 60, 300, 900), {
+  minLength: 1,
+  maxLength: 7,
+});
+
+jest.useFakeTimers();
+
+async function checkHistory(steps, startsFull, delays) {
+  jest.clearAllTimers();
+  jest.setSystemTime(Date.UTC(2026, 2, 11));
+  let calls = 0;
+  const cloud = createFakeCloud(() => delays[calls++ % delays.length]);
+  const setFull = full => cloud.setFull(uid, full);
+  const wait = jest.advanceTimersByTimeAsync;
+  setFull(startsFull);
+  const phones = await Promise.all(
+    [1, 2, 3].map(() => launchPhone(cloud, { uid })),
+  );
+  await wait(2000);
+
+  const accepted = await play(steps, { uid, phones, wait, setFull });
+  await wait(5 * 60_000);
+
+  expectConverged(phones, cloud.contentsOf(uid));
+  expectNothingLost(phones, accepted);
+  expect(jest.getTimerCount()).toBe(0);
+}
+
+test(
+  'three phones converge and lose nothing through outages, restarts and wrong clocks',
+  () =>
+    fc.assert(
+      fc.asyncProperty(histories(1, 80), fc.boolean(), latencies, checkHistory),
+      {
+        seed: 618,
+        numRuns,
+      },
+    ),
+  60_000 + numRuns * 500,
+);
