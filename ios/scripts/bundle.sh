@@ -1,0 +1,11 @@
+#!/bin/bash
+# Bundles the app. For a team that has set Sentry up, also uploads source maps and symbols.
+set -e
+
+if [ -f sentry.properties ]; then
+  sentry=../node_modules/@sentry/react-native/scripts
+  /bin/bash "$sentry/sentry-xcode.sh"
+  /bin/bash "$sentry/sentry-xcode-debug-files.sh"
+else
+  "$REACT_NATIVE_PATH/scripts/react-native-xcode.sh"
+fi
