@@ -148,6 +148,8 @@ export const quotesEndpoint = {
   output: z.object({
     quotes: z.array(quoteSchema),
     unavailable: z.array(z.string()),
+    /** Symbols whose quote is the last good one, because the upstream gave no newer. */
+    heldOver: z.array(z.string()),
   }),
 } satisfies Endpoint;
 export type QuotesReply = z.infer<typeof quotesEndpoint.output>;

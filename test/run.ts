@@ -1,5 +1,6 @@
 import { withStack } from '../dev/stack/withStack';
 import { run } from '../scripts/run';
+import { testMarket } from './support/testMarket';
 
 // `npm test` runs everything; `npm test -- browser chart` one suite, with a filter.
 const [only, ...filters] = process.argv.slice(2);
@@ -29,7 +30,9 @@ async function main() {
   const needServers = chosen.filter(name => name !== 'unit');
   await runSuites(chosen.filter(name => name === 'unit'));
   if (needServers.length > 0) {
-    await withStack({ name: 'test' }, signal => runSuites(needServers, signal));
+    await withStack({ name: 'test', sample: testMarket }, signal =>
+      runSuites(needServers, signal),
+    );
   }
 }
 

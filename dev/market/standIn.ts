@@ -97,8 +97,9 @@ export async function startMarketStandIn(options: {
   port?: number;
   now: () => number;
   csvDir?: string;
+  sample?: MarketSource;
 }): Promise<LocalServer> {
-  const { port, now, csvDir } = options;
-  const source = csvDir ? createCsvMarket(csvDir) : sampleMarket;
+  const { port, now, csvDir, sample = sampleMarket } = options;
+  const source = csvDir ? createCsvMarket(csvDir) : sample;
   return listen(serveAsOpenBb(source, now), port);
 }

@@ -4,17 +4,15 @@ import { stageEmulatorProject } from './emulatorProject';
 import { startEmulators } from './emulators';
 import { readMarketSettings, type MarketSettings } from './marketSettings';
 import { preflight } from './preflight';
-import { startStandIns } from './standIns';
+import { startStandIns, type StandInOptions } from './standIns';
 import { startWebServer } from './webServer';
 
-type Options = {
+type Options = StandInOptions & {
   /** Names the stack's folder under .dev/. */
   name: string;
   /** Whether the emulators' data is there at the next start. */
   keepData?: boolean;
   production?: boolean;
-  /** Where the mail catcher prints sign-in codes. */
-  log?: (line: string) => void;
 };
 
 function pageSettingsFor(market: MarketSettings): PageSettings {
@@ -35,7 +33,7 @@ function pageSettingsFor(market: MarketSettings): PageSettings {
  * when it ends, fails or is interrupted. A failure prints one line and sets the exit code.
  */
 export async function withStack(
-  { name, keepData = false, production = false, log }: Options,
+  { name, keepData = false, production = false, ...standIns }: Options,
   work: (interrupted: AbortSignal) => Promise<unknown>,
 ): Promise<void> {
   const interruption = new AbortController();
@@ -50,7 +48,7 @@ export async function withStack(
     const env = { MARKET_CLOCK_OFFSET_MS: String(market.clockOffsetMs) };
     const staged = stageEmulatorProject(folder);
     const servers = [
-      ...startStandIns(market, log),
+      ...startStandIns(market, standIns),
       startWebServer(pageSettingsFor(market), production),
     ];
     running.push(

@@ -1,4 +1,4 @@
-const GROUPED = /^\d{1,3}([\s,.'’]\d{2,3})*[\s,.'’]\d{3}$/;
+const GROUPED = /^\d{1,3}([\s,.'’])(\d{2,3}\1)*\d{3}$/;
 
 /**
  * Reads a number as people type it: 138.20, 138,20, 1,234.50, 1.234,50 or $250.

@@ -66,7 +66,7 @@ export class QuoteBook {
     this.announce();
   }
 
-  accept({ quotes, unavailable }: QuotesReply): void {
+  accept({ quotes, unavailable, heldOver }: QuotesReply): void {
     const anyNew = quotes.some(({ symbol }) => !this.liveQuotes.has(symbol));
     for (const quote of quotes) {
       const old = this.get(quote.symbol);
@@ -75,6 +75,7 @@ export class QuoteBook {
       this.entries.set(quote.symbol, unchanged ? old : { quote, live: true });
       this.liveQuotes.set(quote.symbol, { quote, receivedAt: Date.now() });
     }
+    heldOver.forEach(symbol => this.retire(symbol));
     for (const symbol of unavailable.filter(
       one => !this.get(one).unavailable,
     )) {

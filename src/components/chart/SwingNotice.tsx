@@ -3,9 +3,15 @@ import type { Trend } from '../../../contracts/chart';
 import { warningAbout, type Swing } from '../../domain/swing';
 import Banner from '../common/Banner';
 
+const WORDS = {
+  up: { start: 'low', end: 'high', other: 'down' },
+  down: { start: 'high', end: 'low', other: 'up' },
+} as const;
+
 type Props = {
   swing: Swing | null;
-  /** Whether the user set it. */ own: boolean;
+  /** Whether the user set it. */
+  own: boolean;
   onTrend: (trend: Trend) => void;
 };
 
@@ -26,23 +32,18 @@ export default function SwingNotice({
       />
     );
   }
-  const [start, end, other] =
-    swing.trend === 'up'
-      ? (['low', 'high', 'down'] as const)
-      : (['high', 'low', 'up'] as const);
-  if (swing.againstTrend) {
+  const { start, end, other } = WORDS[swing.trend];
+  const action = { label: `Show ${other}trend`, onPress: () => onTrend(other) };
+  if (swing.againstTrend && own) {
     return (
       <Banner
-        title={own ? `Your ${end} comes before your ${start}` : warning}
-        detail={own ? undefined : 'The levels use its own high and low.'}
-        action={{ label: `Show ${other}trend`, onPress: () => onTrend(other) }}
+        title={`Your ${end} comes before your ${start}`}
+        action={action}
       />
     );
   }
-  return (
-    <Banner
-      title={warning}
-      detail={`The price has since gone beyond the swing’s ${start}.`}
-    />
-  );
+  const detail = swing.broken
+    ? `The price has since passed its ${start}.`
+    : 'The levels use its own high and low.';
+  return <Banner title={warning} detail={detail} action={action} />;
 }

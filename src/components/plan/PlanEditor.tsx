@@ -23,37 +23,37 @@ const SIDES = [
   { value: 'short', label: 'Short' },
 ] as const;
 
+const BLANK = { entry: '', stop: '', target: '', risk: '' };
+
 type Props = {
   plan?: TradePlan;
+  /** What was typed when the sheet was last closed unsaved. */
+  draft?: PlanForm;
   swing: Swing | null;
   currency: string;
   decimals: number;
+  onDraft: (draft: PlanForm) => void;
   onSave: (plan: TradePlan) => void;
 };
 
 export default function PlanEditor({
   plan,
+  draft,
   swing,
   currency,
   decimals,
+  onDraft,
   onSave,
 }: Props): ReactElement {
-  const { handleSubmit, setValue, trigger, watch, formState } = useForm<
-    PlanForm,
-    unknown,
-    TradePlan
-  >({
-    resolver: zodResolver(planFormSchema),
-    defaultValues: plan
-      ? formOfPlan(plan, decimals)
-      : {
-          side: swing?.trend === 'down' ? 'short' : 'long',
-          entry: '',
-          stop: '',
-          target: '',
-          risk: '',
-        },
-  });
+  const { getValues, handleSubmit, setValue, trigger, watch, formState } =
+    useForm<PlanForm, unknown, TradePlan>({
+      resolver: zodResolver(planFormSchema),
+      defaultValues:
+        draft ??
+        (plan
+          ? formOfPlan(plan, decimals)
+          : { ...BLANK, side: swing?.trend === 'down' ? 'short' : 'long' }),
+    });
   const { errors, isSubmitted } = formState;
   const values = watch();
   const complete = planFormSchema.safeParse(values).data;
@@ -66,6 +66,7 @@ export default function PlanEditor({
 
   function change(name: keyof PlanForm, value: string): void {
     setValue(name, value);
+    onDraft(getValues());
     // One price can put another on the wrong side, so all are checked again.
     if (isSubmitted) {
       trigger();

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Level } from '../../domain/fibonacci';
 import { plainPrice } from '../../domain/format';
-import { layouts, TAP_TARGET } from '../../theme';
+import { layouts, space, TAP_TARGET } from '../../theme';
 import Chip from '../common/Chip';
 import TextField from '../common/TextField';
 
@@ -54,4 +54,6 @@ export default function PlanPriceField({
   );
 }
 
-const styles = StyleSheet.create({ chips: { minHeight: TAP_TARGET } });
+const styles = StyleSheet.create({
+  chips: { gap: space.xs, minHeight: TAP_TARGET },
+});

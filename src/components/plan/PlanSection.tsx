@@ -3,7 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCurrency } from '../../domain/format';
 import type { Swing } from '../../domain/swing';
-import { describePrices, type TradePlan } from '../../domain/tradePlan';
+import {
+  describePrices,
+  type PlanForm,
+  type TradePlan,
+} from '../../domain/tradePlan';
 import { useQuote } from '../../hooks/market/useQuote';
 import { useSetting } from '../../hooks/useSetting';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -27,10 +31,12 @@ export default function PlanSection({ symbol, swing }: Props): ReactElement {
   const decimals = useSetting('decimals');
   const currency = formatCurrency(useQuote(symbol).quote?.currency);
   const [editing, setEditing] = useState(false);
+  const [drafts] = useState(() => new Map<string, PlanForm>());
   const edit = (): void => setEditing(true);
 
   function save(next: TradePlan): void {
     dispatch(planSaved({ symbol, plan: next }));
+    drafts.delete(symbol);
     setEditing(false);
   }
 
@@ -92,6 +98,8 @@ export default function PlanSection({ symbol, swing }: Props): ReactElement {
             swing={swing}
             currency={currency}
             decimals={decimals}
+            draft={drafts.get(symbol)}
+            onDraft={draft => drafts.set(symbol, draft)}
             onSave={save}
           />
         </Sheet>

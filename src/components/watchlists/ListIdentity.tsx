@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { WatchList } from '../../../contracts/userData';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectListIsLocalOnly } from '../../store/sync/selectors';
 import { layouts, space } from '../../theme';
 import Text from '../common/Text';
 import ColorTag from './ColorTag';
@@ -9,6 +11,9 @@ import { sizeLabelOf } from './sizeLabel';
 type Props = { list: WatchList };
 
 export default function ListIdentity({ list }: Props): ReactElement {
+  const localOnly = useAppSelector(state =>
+    selectListIsLocalOnly(state, list.id),
+  );
   return (
     <View style={[layouts.row, styles.identity]}>
       <ColorTag color={list.tagColor} />
@@ -18,6 +23,7 @@ export default function ListIdentity({ list }: Props): ReactElement {
         </Text>
         <Text variant="caption" tone="muted">
           {sizeLabelOf(list)}
+          {localOnly && ' · On this phone only'}
         </Text>
       </View>
     </View>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import {
   useCallback,
   useLayoutEffect,
@@ -9,15 +9,14 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { WatchList } from '../../../contracts/userData';
+import { useHeldOrder } from '../../hooks/useHeldOrder';
 import { useRemoveSymbol } from '../../hooks/watchlists/useRemoveSymbol';
 import { useRowRefresh } from '../../hooks/watchlists/useRowRefresh';
-import { useShownOrder } from '../../hooks/watchlists/useShownOrder';
+import { useSorted } from '../../hooks/watchlists/useSorted';
 import { layouts, space } from '../../theme';
 import FreshnessBanner from '../quotes/FreshnessBanner';
+import SymbolRows from '../quotes/SymbolRows';
 import WatchRow from './WatchRow';
-
-/** Left on, the list would scroll after a row that the sort has moved. */
-const STAY_PUT = { disabled: true };
 
 type Props = {
   list: WatchList;
@@ -25,8 +24,6 @@ type Props = {
   symbols: readonly string[];
   header?: ReactElement;
 };
-
-const keyOf = (symbol: string): string => symbol;
 
 function toggled(open: string[], symbol: string): string[] {
   return open.includes(symbol)
@@ -40,7 +37,7 @@ export default function QuoteList({
   header,
 }: Props): ReactElement {
   const navigation = useNavigation();
-  const { order, setContact } = useShownOrder(symbols, sort);
+  const { order, setContact } = useHeldOrder(useSorted(symbols, sort), sort);
   const { refresh, followView } = useRowRefresh(symbols, order, sort);
   // Kept here, since a row's own state would pass to the symbol that reuses it.
   const [expanded, toggle] = useReducer(toggled, []);
@@ -63,6 +60,7 @@ export default function QuoteList({
   const renderRow = useCallback<ListRenderItem<string>>(
     ({ item: symbol }) => (
       <WatchRow
+        listId={id}
         symbol={symbol}
         name={watchItems[symbol].companyName}
         expanded={expanded.includes(symbol)}
@@ -72,36 +70,26 @@ export default function QuoteList({
         setContact={setContact}
       />
     ),
-    [expanded, openChart, remove, setContact, watchItems],
+    [expanded, id, openChart, remove, setContact, watchItems],
   );
 
   return (
-    <View
-      testID="quote-list"
-      style={layouts.fill}
-      onTouchStart={() => setContact('touch', true)}
-      onTouchEnd={() => setContact('touch', false)}
-      onTouchCancel={() => setContact('touch', false)}
-    >
+    <>
       <View style={[layouts.margins, styles.notice]}>
         <FreshnessBanner refresh={refresh} />
       </View>
-      <FlashList
-        data={order}
-        keyExtractor={keyOf}
+      <SymbolRows
+        testID="quote-list"
+        order={order}
+        setContact={setContact}
         renderItem={renderRow}
         ListHeaderComponent={header}
-        maintainVisibleContentPosition={STAY_PUT}
         onViewableItemsChanged={followView}
-        onScrollBeginDrag={() => setContact('scroll', true)}
-        onScrollEndDrag={() => setContact('scroll', false)}
-        contentContainerStyle={styles.content}
       />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { paddingBottom: space.xs },
-  content: { paddingBottom: space.xl },
 });

@@ -1,3 +1,4 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Check from 'lucide-react-native/icons/check';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useState, type ReactElement } from 'react';
@@ -10,10 +11,17 @@ import { changeList, moveSymbol } from '../../store/userData/edits';
 import { symbolsOf } from '../../store/userData/selectors';
 import { layouts } from '../../theme';
 import Chip from '../common/Chip';
+import ChoiceChip from '../common/ChoiceChip';
 import Text from '../common/Text';
 import QuoteList from './QuoteList';
-import SortChip from './SortChip';
 import SymbolOrderList from './SymbolOrderList';
+
+const SORTS = [
+  { value: 'manual', label: 'My order', detail: 'As you arranged it' },
+  { value: 'symbol', label: 'Symbol', detail: 'A to Z' },
+  { value: 'change', label: 'Change %', detail: 'Biggest gain first' },
+  { value: 'volume', label: 'Volume', detail: 'Most traded first' },
+] as const;
 
 type Props = { list: WatchList };
 
@@ -38,7 +46,13 @@ export default function QuotesView({ list }: Props): ReactElement {
             Drag a handle, or use the arrows.
           </Text>
         ) : (
-          <SortChip sort={list.sort} onChange={sortBy} />
+          <ChoiceChip
+            label="Sort"
+            icon={ArrowUpDown}
+            choices={SORTS}
+            value={list.sort}
+            onChange={sortBy}
+          />
         )}
         <Chip
           icon={reordering ? Check : GripVertical}

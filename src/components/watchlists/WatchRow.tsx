@@ -1,17 +1,17 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useHasNote } from '../../hooks/notes/useNote';
-import type { SetContact } from '../../hooks/watchlists/useShownOrder';
+import type { SetContact } from '../../hooks/useHeldOrder';
 import { colors, layouts, space } from '../../theme';
 import Touchable from '../common/Touchable';
 import QuoteRow from '../quotes/QuoteRow';
 import SwipeToRemove from './SwipeToRemove';
+import SymbolMarks from './SymbolMarks';
 import WatchRowDetails from './WatchRowDetails';
 
 type Props = {
+  listId: string;
   symbol: string;
   name: string;
   expanded: boolean;
@@ -21,13 +21,8 @@ type Props = {
   setContact: SetContact;
 };
 
-const noteMark = (
-  <View role="img" aria-label="Has a note">
-    <StickyNote size={13} color={colors.gold} />
-  </View>
-);
-
 export default memo(function WatchRow({
+  listId,
   symbol,
   name,
   expanded,
@@ -36,7 +31,6 @@ export default memo(function WatchRow({
   onRemove,
   setContact,
 }: Props): ReactElement {
-  const hasNote = useHasNote(symbol);
   const Chevron = expanded ? ChevronUp : ChevronDown;
   return (
     <SwipeToRemove
@@ -47,7 +41,7 @@ export default memo(function WatchRow({
         <QuoteRow
           symbol={symbol}
           name={name || undefined}
-          mark={hasNote && noteMark}
+          mark={<SymbolMarks listId={listId} symbol={symbol} />}
           onPress={() => onOpen(symbol)}
           style={styles.quote}
         />

@@ -6,26 +6,28 @@ import { formatBarTime } from '../time';
 import { LABEL_HEIGHT, labelWidth, spreadLabels, type Label } from './labels';
 import type { Plot } from './paths';
 import { isOnScale } from './scale';
-import { boxPath, rulePath } from './shapes';
+import { boxPath, rulePath, type Point } from './shapes';
 import { clamp } from './viewport';
 
 const INSET = 4;
 const ABOVE_LINE = 7;
 const BEYOND_RING = 11;
 const BEYOND_HANDLE = 17;
+/** A swing that ends this far left would lie under the levels' labels. */
+const LEFT_SHARE = 0.3;
 
 type LabelStyle = { decimals: number; withHandles?: boolean };
+type SizedLabel = Label & { width: number };
 
 export type LevelMarks = {
   zone: string;
-  goldenRules: string;
-  otherRules: string;
-  /** The line from end to end, and a ring round each. */
-  leg: string;
-  rings: string;
+  /** The golden levels, and a ring round each end of the swing. */
+  goldenLines: string;
+  /** The other levels, and the line from end to end. */
+  otherLines: string;
   backing: string;
-  goldenLabels: Label[];
-  otherLabels: Label[];
+  goldenLabels: SizedLabel[];
+  otherLabels: SizedLabel[];
 };
 
 /** Where a swing's end is. It may lie outside the plot. */
@@ -33,7 +35,7 @@ export function pointOf(
   { timeline, scale }: Plot,
   swing: Swing,
   end: SwingEnd,
-): { x: number; y: number } {
+): Point {
   const bar = swing[`${end}Bar`];
   return {
     x: Math.round(timeline.xOf(indexAtTime(timeline.bars, bar.time))),
@@ -41,48 +43,37 @@ export function pointOf(
   };
 }
 
+function endText(swing: Swing, end: SwingEnd, decimals: number): string {
+  const bar = swing[`${end}Bar`];
+  return `${formatBarTime(bar)} · ${formatPrice(bar[end], decimals)}`;
+}
+
 function endLabel(
   plot: Plot,
   swing: Swing,
   end: SwingEnd,
-  { decimals, withHandles }: LabelStyle,
-  levelLabels: Label[],
-): Label[] {
-  const bar = swing[`${end}Bar`];
+  style: LabelStyle,
+  levelLabels: SizedLabel[],
+): SizedLabel[] {
   const point = pointOf(plot, swing, end);
   const y =
     point.y +
-    (end === 'high' ? -1 : 1) * (withHandles ? BEYOND_HANDLE : BEYOND_RING);
+    (end === 'high' ? -1 : 1) *
+      (style.withHandles ? BEYOND_HANDLE : BEYOND_RING);
   if (y < LABEL_HEIGHT / 2 || y > plot.scale.bottom - LABEL_HEIGHT / 2) {
     return [];
   }
-  const text = `${formatBarTime(bar)} · ${formatPrice(bar[end], decimals)}`;
+  const text = endText(swing, end, style.decimals);
   const width = labelWidth(text);
   const taken = levelLabels
     .filter(label => Math.abs(label.y - y) < LABEL_HEIGHT)
-    .map(label => labelWidth(label.text) + 2 * INSET);
+    .map(label => label.x + label.width + INSET);
   const x = clamp(
     point.x - width / 2,
     INSET + Math.max(0, ...taken),
-    plot.timeline.width - width - INSET,
+    plot.timeline.width - width,
   );
-  return [{ text, x: Math.round(x), y }];
-}
-
-function endMarks(plot: Plot, swing: Swing): Pick<LevelMarks, 'leg' | 'rings'> {
-  const ends = [
-    pointOf(plot, swing, 'low'),
-    pointOf(plot, swing, 'high'),
-  ].filter(({ x }) => x >= 0 && x <= plot.timeline.width);
-  return {
-    leg:
-      ends.length === 2
-        ? `M${ends[0].x} ${ends[0].y}L${ends[1].x} ${ends[1].y}`
-        : '',
-    rings: ends
-      .map(({ x, y }) => `M${x - 4} ${y}a4 4 0 1 0 8 0a4 4 0 1 0 -8 0`)
-      .join(''),
-  };
+  return [{ text, x: Math.round(x), y, width }];
 }
 
 /** `levels` come highest first. */
@@ -92,41 +83,74 @@ export function levelMarksOf(
   levels: Level[],
   style: LabelStyle,
 ): LevelMarks {
-  const { scale, timeline } = plot;
+  const {
+    scale,
+    timeline: { width },
+  } = plot;
+  const ends = [
+    pointOf(plot, swing, 'low'),
+    pointOf(plot, swing, 'high'),
+  ].filter(({ x }) => x >= 0 && x <= width);
+
   const shown = levels.filter(level => isOnScale(scale, level.price));
   const rows = spreadLabels(
     shown.map(level => scale.yOf(level.price) - ABOVE_LINE),
     ABOVE_LINE,
     scale.bottom - ABOVE_LINE,
   );
+  const texts = shown.map(
+    ({ ratio, price }) => `${ratio} · ${formatPrice(price, style.decimals)}`,
+  );
+  const widths = texts.map(labelWidth);
+  const lastEndX = ends.length === 2 ? Math.max(ends[0].x, ends[1].x) : width;
+  const pastSwing = lastEndX + BEYOND_HANDLE;
+  // An end's label may have to stand to the right of a level's.
+  const movesRight =
+    lastEndX < LEFT_SHARE * width &&
+    (['low', 'high'] as const).every(
+      end =>
+        pastSwing +
+          Math.max(...widths) +
+          2 * INSET +
+          labelWidth(endText(swing, end, style.decimals)) <=
+        width,
+    );
   const labels = shown.map(({ ratio, price }, index) => ({
-    x: INSET,
+    text: texts[index],
+    x: movesRight ? pastSwing : INSET,
     y: rows[index],
-    text: `${ratio} · ${formatPrice(price, style.decimals)}`,
+    width: widths[index],
     golden: isGolden(ratio),
-    rule: rulePath(scale.yOf(price), timeline.width),
+    rule: rulePath(scale.yOf(price), width),
   }));
   const golden = labels.filter(label => label.golden);
   const other = labels.filter(label => !label.golden);
+  const endLabels = [
+    ...endLabel(plot, swing, 'high', style, labels),
+    ...endLabel(plot, swing, 'low', style, labels),
+  ];
+
   const [zoneTop, zoneBottom] = levels
     .filter(
       ({ ratio }) => ratio === GOLDEN_ZONE.from || ratio === GOLDEN_ZONE.to,
     )
     .map(level => clamp(scale.yOf(level.price), 0, scale.bottom));
+  const rings = ends
+    .map(({ x, y }) => `M${x - 4} ${y}a4 4 0 1 0 8 0a4 4 0 1 0 -8 0`)
+    .join('');
+  const leg =
+    ends.length === 2
+      ? `M${ends[0].x} ${ends[0].y}L${ends[1].x} ${ends[1].y}`
+      : '';
 
   return {
-    zone: boxPath(0, zoneTop, timeline.width, zoneBottom - zoneTop),
-    goldenRules: golden.map(label => label.rule).join(''),
-    otherRules: other.map(label => label.rule).join(''),
-    ...endMarks(plot, swing),
-    backing: labels
-      .map(({ text, y }) => boxPath(0, y - 6, labelWidth(text) + INSET, 12))
+    zone: boxPath(0, zoneTop, width, zoneBottom - zoneTop),
+    goldenLines: golden.map(label => label.rule).join('') + rings,
+    otherLines: other.map(label => label.rule).join('') + leg,
+    backing: [...labels, ...endLabels]
+      .map(label => boxPath(label.x - 3, label.y - 6, label.width + 3, 12))
       .join(''),
     goldenLabels: golden,
-    otherLabels: [
-      ...other,
-      ...endLabel(plot, swing, 'high', style, labels),
-      ...endLabel(plot, swing, 'low', style, labels),
-    ],
+    otherLabels: [...other, ...endLabels],
   };
 }

@@ -15,7 +15,7 @@ export type Scale = Extent & {
   valueAt: (y: number) => number;
 };
 
-const TICK_SPACING = 56;
+const TICK_SPACING = 48;
 const CLOSEST_TICKS = 26;
 
 export function widen(

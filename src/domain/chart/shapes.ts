@@ -1,5 +1,7 @@
 import type { Timeline } from './timeline';
 
+export type Point = { x: number; y: number };
+
 /** A one-point line across the plot, on whole pixels. */
 export function rulePath(y: number, width: number): string {
   return `M0 ${Math.floor(y)}.5H${width}`;

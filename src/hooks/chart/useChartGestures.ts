@@ -9,12 +9,11 @@ import {
 } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { Point } from '../../domain/chart/shapes';
 import { pan, zoom, type Viewport } from '../../domain/chart/viewport';
 import type { BarWindow } from '../../domain/ranges';
 
 const HOLD_MS = 220;
-
-export type Point = { x: number; y: number };
 
 /** `viewport` is null while the whole range shows. */
 type View = { viewport: Viewport | null; crosshair: Point | null };

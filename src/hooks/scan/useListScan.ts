@@ -9,6 +9,8 @@ import {
   type Visit,
 } from '../../domain/scan/lastSeen';
 import { symbolsOf } from '../../store/userData/selectors';
+import { visitKey } from '../../store/userData/savedUserData';
+import { selectOwner } from '../../store/userData/selectors';
 import { useRuntime } from '../useRuntime';
 import { useAppSelector } from '../useStore';
 import { scanTargetOf } from './scanTargets';
@@ -22,7 +24,7 @@ export function useListScan(list: WatchList): Scan {
   const prefs = useAppSelector(state => state.charts.prefs);
   const symbols = symbolsOf(list);
   const { scanRange, scanTrend } = list;
-  const key = `seen/${list.id}`;
+  const key = visitKey(useAppSelector(selectOwner), list.id);
 
   const visit = useRef<Visit>(undefined);
   const [previous, setPrevious] = useState<Visit['previous']>();

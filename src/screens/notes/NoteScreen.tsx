@@ -1,15 +1,17 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import ConfirmSheet from '../../components/common/ConfirmSheet';
 import Header from '../../components/common/Header';
 import Page from '../../components/common/Page';
 import RoundButton from '../../components/common/RoundButton';
 import NoteEditor from '../../components/notes/NoteEditor';
+import NoteConflictBanner from '../../components/sync/NoteConflictBanner';
 import { useHasNote } from '../../hooks/notes/useNote';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { deleteNote } from '../../store/userData/edits';
+import { layouts } from '../../theme';
 
 export default function NoteScreen({
   navigation,
@@ -37,6 +39,9 @@ export default function NoteScreen({
         </Header>
       }
     >
+      <View style={layouts.margins}>
+        <NoteConflictBanner symbol={symbol} />
+      </View>
       <NoteEditor symbol={symbol} />
       {confirming && (
         <ConfirmSheet

@@ -1,6 +1,10 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import Page from '../../components/common/Page';
 import UnderlineTabs from '../../components/common/UnderlineTabs';
+import MultiChartView from '../../components/multichart/MultiChartView';
+import LevelsView from '../../components/scan/LevelsView';
+import NotSyncedBanner from '../../components/sync/NotSyncedBanner';
 import EmptyList from '../../components/watchlists/EmptyList';
 import MissingList from '../../components/watchlists/MissingList';
 import QuotesView from '../../components/watchlists/QuotesView';
@@ -9,8 +13,15 @@ import WatchListHeader from '../../components/watchlists/WatchListHeader';
 import { useList } from '../../hooks/watchlists/useList';
 import type { ScreenProps } from '../../navigation/routes';
 import { symbolsOf } from '../../store/userData/selectors';
+import { layouts } from '../../theme';
 
-const TABS = (['Quotes', 'Sectors'] as const).map(name => ({
+const VIEWS = {
+  Quotes: QuotesView,
+  Levels: LevelsView,
+  Sectors: SectorView,
+  Charts: MultiChartView,
+};
+const TABS = (Object.keys(VIEWS) as (keyof typeof VIEWS)[]).map(name => ({
   value: name,
   label: name,
 }));
@@ -21,7 +32,7 @@ export default function WatchListScreen({
   const list = useList(route.params.listId);
   const [tab, setTab] = useState(TABS[0].value);
   // The underline moves at the tap, and the view follows when it is ready.
-  const view = useDeferredValue(tab);
+  const ShownView = VIEWS[useDeferredValue(tab)];
 
   if (!list) {
     return <MissingList />;
@@ -30,20 +41,23 @@ export default function WatchListScreen({
   if (symbolsOf(list).length === 0) {
     return (
       <Page header={header}>
+        <NotSyncedBanner listId={list.id} />
         <EmptyList listId={list.id} />
       </Page>
     );
   }
   return (
     <Page fixed header={header}>
+      <View style={layouts.margins}>
+        <NotSyncedBanner listId={list.id} />
+      </View>
       <UnderlineTabs
         label="View"
         choices={TABS}
         value={tab}
         onChange={setTab}
       />
-      {view === 'Quotes' && <QuotesView list={list} />}
-      {view === 'Sectors' && <SectorView list={list} />}
+      <ShownView list={list} />
     </Page>
   );
 }

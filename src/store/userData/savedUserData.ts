@@ -18,6 +18,10 @@ const ACCOUNT_KEY = 'account';
 const folderOf = (owner: string | null): string =>
   owner === null ? 'guest/' : `users/${owner}/`;
 
+/** What a list's scan showed on the last visit. It stays on the device. */
+export const visitKey = (owner: string | null, listId: string): string =>
+  `visits/${folderOf(owner)}${listId}`;
+
 /** A record is emptied to null first, because only writes share a transaction. */
 const recordSchemaFor = weakMapMemoize((content: z.ZodType<Content>) =>
   syncFactsSchema.extend({ content }).nullable(),
@@ -79,10 +83,24 @@ export function changedRecords(
   return changes;
 }
 
+export async function keepOnlyVisitsOf(
+  records: DeviceRecords,
+  owner: string | null,
+  listIds: string[],
+): Promise<void> {
+  const kept = new Set(listIds.map(id => visitKey(owner, id)));
+  const keys = await records.keys(visitKey(owner, ''));
+  await remove(
+    records,
+    keys.filter(key => !kept.has(key)),
+  );
+}
+
 export async function eraseUserData(
   records: DeviceRecords,
   owner: string | null,
 ): Promise<void> {
+  await keepOnlyVisitsOf(records, owner, []);
   if (!(await remove(records, await records.keys(folderOf(owner))))) {
     throw new Error('The data on this phone could not be erased. Try again.');
   }

@@ -1,7 +1,12 @@
 import type { AppStore, AppThunk } from '../store';
 import { startSync } from '../sync/startSync';
 import { openUsersData, selectUid } from './owners';
-import { changedRecords, loadUserData } from './savedUserData';
+import {
+  changedRecords,
+  keepOnlyVisitsOf,
+  loadUserData,
+} from './savedUserData';
+import { selectLists, selectOwner } from './selectors';
 import { opened } from './userDataSlice';
 
 const REOPEN_MS = 5000;
@@ -47,5 +52,11 @@ export function startUserData(store: AppStore): AppThunk<Promise<void>> {
     dispatch(keepSaved(store.subscribe));
     dispatch(followUser(store.subscribe));
     startSync(store, tools);
+    const state = store.getState();
+    keepOnlyVisitsOf(
+      tools.records,
+      selectOwner(state),
+      selectLists(state).map(list => list.id),
+    ).catch(tools.services.crashReports.report);
   };
 }

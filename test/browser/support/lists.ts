@@ -1,5 +1,6 @@
 import { button, choose, openTab, part } from './app';
 import { expect } from './test';
+import { centreOf, drag } from './touch';
 
 export const goBack = page => button(page, 'Back').tap();
 
@@ -48,17 +49,22 @@ export async function chooseFromListMenu(page, name) {
   await button(page.getByRole('dialog'), name).tap();
 }
 
-/** Top to bottom. Recycled rows stand in the page in no particular order. */
-export const shownSymbols = page =>
-  part(page, 'quote-list')
-    .getByTestId(/^quote-/)
+/** Recycled rows stand in the page in no particular order. */
+export async function topToBottom(list, prefix) {
+  const ids = await list
+    .getByTestId(new RegExp(`^${prefix}`))
     .evaluateAll(rows =>
       rows
         .sort(
           (a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y,
         )
-        .map(row => row.dataset.testid.replace('quote-', '')),
+        .map(row => row.dataset.testid),
     );
+  return ids.map(id => id.replace(prefix, ''));
+}
+
+export const shownSymbols = page =>
+  topToBottom(part(page, 'quote-list'), 'quote-');
 
 export const noteField = page => page.getByRole('textbox', { name: 'Note' });
 
@@ -76,4 +82,38 @@ export async function writeNote(page, symbol, body) {
   await openNote(page, symbol);
   await noteField(page).fill(body);
   await goBack(page);
+}
+
+export async function dragRow(page, fromIndex, toIndex) {
+  const handleAt = index => centreOf(part(page, 'drag-handle').nth(index));
+  await drag(page, await handleAt(fromIndex), await handleAt(toIndex), {
+    holdMs: 100,
+  });
+}
+
+export const pasteField = page =>
+  page.getByRole('textbox', { name: /^Or paste/ });
+
+/** On the Import screen. */
+export async function pickFile(page, name, buffer) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Choose a file').tap(),
+  ]);
+  await chooser.setFiles({ name, buffer, mimeType: 'text/csv' });
+}
+
+/** Starts and ends inside a list. */
+export async function importSymbols(page, symbols) {
+  await chooseFromListMenu(page, 'Import symbols');
+  await pickFile(
+    page,
+    'list.csv',
+    Buffer.from(['Symbol', ...symbols].join('\n')),
+  );
+  await button(
+    page,
+    `Add ${symbols.length.toLocaleString('en')} symbols`,
+  ).tap();
+  await expect(part(page, `quote-${symbols[0]}`)).toBeVisible();
 }

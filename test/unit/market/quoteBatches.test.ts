@@ -40,6 +40,7 @@ test('a batch of nothing but bad symbols is no error', async () => {
   expect(await market.quotes('xyzqq, not one! ')).toEqual({
     quotes: [],
     unavailable: ['XYZQQ', 'not one!'],
+    heldOver: [],
   });
 });
 
@@ -79,6 +80,7 @@ test('a cached quote keeps its time, and a refresh after 5 s costs one call', as
     price: 700,
     fetchedAt: OPEN,
   });
+  expect((await market.quotes('CAT')).heldOver).toEqual([]);
   market.wait(1);
   expect((await market.quote('CAT')).price).toBe(701);
   expect(market.calls.map(call => call.route)).toEqual([
@@ -93,7 +95,10 @@ test('an empty reply leaves the last quote, with its own time, for a minute', as
   const first = await market.quote('CAT');
   market.script.quote = [];
   market.wait(30);
-  expect(await market.quote('CAT')).toEqual(first);
+  expect(await market.quotes('CAT')).toMatchObject({
+    quotes: [first],
+    heldOver: ['CAT'],
+  });
   market.wait(31);
   expect((await market.quotes('CAT')).unavailable).toEqual(['CAT']);
 });

@@ -44,6 +44,7 @@ export function createQuoteBoard(
 ): (texts: string[]) => Promise<QuotesReply> {
   const gatherEvidence = createEvidenceGatherer(upstream, now);
   const cache = createSharedCache<Quote | null>({ now, megabytes: 16 });
+  const keptInPlace = new WeakSet<Quote>();
 
   return async texts => {
     const { symbols, malformed } = readSymbolBatch(texts);
@@ -54,9 +55,13 @@ export function createQuoteBoard(
         const previous = ifRecent(cached, time);
         const evidence = await evidenceOf(symbol);
         const quote = evidence && assembleQuote(evidence);
-        return quote && !losesExtendedPrice(quote, previous)
-          ? { value: quote, freshUntil: freshUntil(symbol, time) }
-          : { value: previous, freshUntil: time + FRESH_MS };
+        if (quote && !losesExtendedPrice(quote, previous)) {
+          return { value: quote, freshUntil: freshUntil(symbol, time) };
+        }
+        if (previous) {
+          keptInPlace.add(previous);
+        }
+        return { value: previous, freshUntil: time + FRESH_MS };
       };
     });
 
@@ -73,6 +78,10 @@ export function createQuoteBoard(
         ...symbols.filter((_, index) => !quotes[index]),
         ...malformed,
       ],
+      heldOver: symbols.filter((_, index) => {
+        const quote = quotes[index];
+        return quote && (entries[index].failure || keptInPlace.has(quote));
+      }),
     };
   };
 }

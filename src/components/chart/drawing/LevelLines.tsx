@@ -25,17 +25,13 @@ export default memo(function LevelLines({
   return (
     <>
       <Path d={marks.zone} fill={colors.goldWash} />
+      <Path d={marks.backing} fill={colors.labelBacking} />
       <Path
         testID="level-lines"
-        d={marks.otherRules + marks.leg}
+        d={marks.otherLines}
         stroke={colors.levelLine}
       />
-      <Path
-        testID="level-lines"
-        d={marks.goldenRules + marks.rings}
-        stroke={colors.gold}
-      />
-      <Path d={marks.backing} fill={colors.labelBacking} />
+      <Path testID="level-lines" d={marks.goldenLines} stroke={colors.gold} />
       <Labels fill={colors.text} labels={marks.otherLabels} />
       <Labels fill={colors.gold} labels={marks.goldenLabels} />
     </>

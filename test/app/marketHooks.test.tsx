@@ -1,0 +1,228 @@
+import {
+  focusManager,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
+import { act, renderHook } from '@testing-library/react-native';
+import { Provider } from 'react-redux';
+import { Market } from '../../src/api/market/Market';
+import { PriceCache } from '../../src/api/market/PriceCache';
+import { useQuote } from '../../src/hooks/market/useQuote';
+import { useQuoteRefresh } from '../../src/hooks/market/useQuoteRefresh';
+import { useSeries } from '../../src/hooks/market/useSeries';
+import { useSymbolSearch } from '../../src/hooks/market/useSymbolSearch';
+import { RuntimeContext } from '../../src/hooks/useRuntime';
+import { createStore } from '../../src/store/store';
+import { changeSettings } from '../../src/store/userData/edits';
+import { createFakeMarketData, dailyBars, NOW } from '../fakes/marketData';
+import { createMemoryStorage } from '../fakes/memoryStorage';
+
+let mockInView;
+jest.mock('@react-navigation/native', () => ({
+  useIsFocused: () => mockInView,
+}));
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: NOW });
+  mockInView = true;
+  focusManager.setFocused(true);
+});
+
+async function wait(seconds) {
+  for (let passed = 0; passed < seconds; passed += 0.25) {
+    await act(() => jest.advanceTimersByTimeAsync(250));
+  }
+}
+
+function mount(hook, { refreshSeconds = 5, initialProps } = {}) {
+  const fake = createFakeMarketData({
+    CAT: dailyBars([1, 2]),
+    PEP: dailyBars([3, 4]),
+  });
+  const onOutage = jest.fn();
+  const services = {
+    marketData: fake,
+    marketClock: Date.now,
+    deviceClock: Date.now,
+  };
+  const market = new Market(
+    fake,
+    new PriceCache(createMemoryStorage()),
+    onOutage,
+  );
+  const runtime = {
+    services,
+    market,
+    queryClient: new QueryClient({
+      defaultOptions: { queries: { retry: false } },
+    }),
+  };
+  const store = createStore({ services });
+  store.dispatch(changeSettings({ refreshSeconds }));
+  const wrapper = ({ children }) => (
+    <RuntimeContext value={runtime}>
+      <Provider store={store}>
+        <QueryClientProvider client={runtime.queryClient}>
+          {children}
+        </QueryClientProvider>
+      </Provider>
+    </RuntimeContext>
+  );
+  return {
+    fake,
+    market,
+    onOutage,
+    ...renderHook(hook, { wrapper, initialProps }),
+  };
+}
+
+const useCat = () => ({
+  ...useQuoteRefresh(['CAT', 'XYZQQ', 'PEP']),
+  entry: useQuote('CAT'),
+});
+
+test('quotes refresh only while the screen is in view and the app in front', async () => {
+  const { fake, rerender } = mount(useCat);
+  await wait(11);
+  expect(fake.quotes).toHaveBeenCalledTimes(3);
+
+  focusManager.setFocused(false);
+  await wait(30);
+  mockInView = false;
+  rerender();
+  focusManager.setFocused(true);
+  await wait(30);
+  expect(fake.quotes).toHaveBeenCalledTimes(3);
+
+  mockInView = true;
+  rerender();
+  await wait(1);
+  expect(fake.quotes).toHaveBeenCalledTimes(4);
+});
+
+test('one bad symbol neither fails its batch nor starts a back-off', async () => {
+  const { market, result, onOutage } = mount(useCat);
+  await wait(1);
+  expect(
+    ['CAT', 'XYZQQ', 'PEP'].map(symbol => market.quotes.get(symbol)),
+  ).toMatchObject([
+    { live: true, quote: { price: 2 } },
+    { live: false, unavailable: true },
+    { live: true, quote: { price: 4 } },
+  ]);
+  expect([result.current.problem, onOutage.mock.calls]).toEqual([null, []]);
+});
+
+test('a quote that the proxy held over is shown with its time, and not as live', async () => {
+  const { fake, market } = mount(useCat);
+  await wait(1);
+  const { quote } = market.quotes.get('CAT');
+  fake.quotes.mockResolvedValue({
+    quotes: [quote],
+    unavailable: [],
+    heldOver: ['CAT'],
+  });
+  await wait(20);
+  expect(market.quotes.get('CAT')).toEqual({ quote, live: false });
+});
+
+test.each([429, 'timeout'])(
+  'after a %s the last price stays, the wait doubles up to 60 s, and the user is told once',
+  async fault => {
+    const { fake, result, onOutage } = mount(useCat);
+    await wait(1);
+    fake.fault = fault;
+    const tries = [];
+    for (let second = 1; second < 205; second++) {
+      fake.quotes.mockClear();
+      await wait(1);
+      tries.push(...fake.quotes.mock.calls.map(() => second));
+    }
+    expect(
+      tries
+        .slice(1)
+        .map((second, index) => 5 * Math.round((second - tries[index]) / 5)),
+    ).toEqual([5, 10, 20, 40, 60, 60]);
+    expect(result.current).toMatchObject({
+      problem: expect.any(String),
+      entry: { live: false, quote: { price: 2 } },
+    });
+    expect(onOutage).toHaveBeenCalledTimes(1);
+
+    fake.fault = null;
+    act(result.current.refreshNow);
+    await wait(1);
+    expect(result.current).toMatchObject({
+      problem: null,
+      entry: { live: true },
+    });
+  },
+);
+
+test('an empty reply keeps the last price, but not as a live one', async () => {
+  const { fake, result } = mount(useCat);
+  await wait(1);
+  fake.fault = 'empty';
+  await wait(5);
+  expect(result.current.entry).toMatchObject({
+    live: false,
+    quote: { price: 2 },
+  });
+});
+
+test('with refresh off a price is fetched once, and stops counting as live', async () => {
+  const { fake, market, result } = mount(useCat, { refreshSeconds: 0 });
+  await wait(80);
+  act(() => market.quotes.expire());
+  expect([fake.quotes.mock.calls.length, result.current.entry.live]).toEqual([
+    1,
+    false,
+  ]);
+});
+
+test('a tick re-renders only what shows a changed quote', async () => {
+  const hook = jest.fn(useCat);
+  const { fake } = mount(hook);
+  await wait(1);
+  hook.mockClear();
+  Object.assign(fake, {
+    now: NOW + 5000,
+    histories: { ...fake.histories, PEP: dailyBars([5]) },
+  });
+  await wait(5);
+  expect(hook).toHaveBeenCalledTimes(0);
+  fake.histories.CAT = dailyBars([6]);
+  await wait(5);
+  expect(hook).toHaveBeenCalledTimes(1);
+});
+
+test('a late reply for an earlier symbol is not shown', async () => {
+  const { fake, result, rerender } = mount(symbol => useSeries(symbol, '1M'), {
+    initialProps: 'CAT',
+  });
+  const answer = fake.bars.getMockImplementation();
+  fake.bars.mockImplementationOnce(
+    request =>
+      new Promise(resolve => setTimeout(() => resolve(answer(request)), 3000)),
+  );
+  await wait(1);
+  rerender('PEP');
+  await wait(5);
+  expect(result.current.series.bars.map(bar => bar.close)).toEqual([3, 4]);
+});
+
+test('a search waits 300 ms for the typing to stop', async () => {
+  const { fake, result, rerender } = mount(useSymbolSearch, {
+    initialProps: '',
+  });
+  for (const text of ['c', 'ca']) {
+    rerender(text);
+    await wait(0.25);
+  }
+  expect(fake.search).not.toHaveBeenCalled();
+  await wait(0.5);
+  expect([fake.search.mock.calls, result.current.listings[0].symbol]).toEqual([
+    [['CA']],
+    'CAT',
+  ]);
+});

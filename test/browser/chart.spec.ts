@@ -1,0 +1,231 @@
+import { button, choose, openTab, part, text } from './support/app';
+import {
+  closeSheet,
+  holdQuotes,
+  level,
+  levelRows,
+  openChart,
+  pickIndicator,
+  readLevels,
+  searchField,
+  watchPricePaths,
+} from './support/chart';
+import { goBack } from './support/lists';
+import { expect, test } from './support/test';
+import { centreOf, touch } from './support/touch';
+
+const chosen = (page, name) =>
+  page.getByRole('tab', { name, exact: true, selected: true });
+
+test('acceptance 1: "APP" lists matches, and one opens its chart with seven levels', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await searchField(page).fill('APP');
+  await expect(part(page, /^result-/).first()).toContainText('AppLovin');
+  await expect(part(page, 'result-AAPL')).toContainText(/Apple Inc.*Nasdaq/);
+  await part(page, 'result-AAPL').tap();
+
+  const levels = await readLevels(page);
+  expect(Object.keys(levels).sort()).toEqual([
+    '0',
+    '0.236',
+    '0.382',
+    '0.5',
+    '0.618',
+    '0.786',
+    '1',
+  ]);
+  await expect(part(page, 'price-chart')).toContainText(
+    `0.618 · ${levels[0.618]}`,
+  );
+  const drawn = await page
+    .getByTestId('level-lines')
+    .evaluateAll(paths => paths.map(path => path.getAttribute('d')).join(''));
+  expect(drawn.match(/M0 /g)).toHaveLength(7);
+
+  await goBack(page);
+  await expect(part(page, 'quote-AAPL')).toContainText('Apple');
+});
+
+test('acceptance 2: from 100 up to 200, the 0.618 line reads 138.20', async ({
+  page,
+}) => {
+  await openChart(page, 'RUNG');
+  await expect(
+    level(page, 0.618, '138.20, −18.71% from the price'),
+  ).toBeVisible();
+  await expect(part(page, 'price-chart')).toContainText('0.618 · 138.20');
+  await expect(part(page, 'price-chart')).toContainText('6 Mar 2026 · 100.00');
+  await expect(part(page, 'price-chart')).toContainText('10 Mar 2026 · 200.00');
+
+  await button(page, 'Options').tap();
+  await page.getByRole('switch', { name: /Log price axis/ }).tap();
+  await page.getByRole('switch', { name: /Extension targets/ }).tap();
+  await closeSheet(page);
+  expect(await readLevels(page)).toMatchObject({
+    0.618: '138.20',
+    1.272: '227.20',
+    1.618: '261.80',
+  });
+});
+
+test('acceptance 3: as a downtrend it reads 161.80, and says that there is no downswing', async ({
+  page,
+}) => {
+  await openChart(page, 'RUNG');
+  await choose(page, 'Downtrend');
+  await expect(level(page, 0.618, '161.80')).toBeVisible();
+  await expect(part(page, 'price-chart')).toContainText('0.618 · 161.80');
+  await expect(text(page, 'No downswing in this range')).toBeVisible();
+  await button(page, 'Show uptrend').tap();
+  await expect(level(page, 0.618, '138.20')).toBeVisible();
+});
+
+test('acceptance 4: an end before the start disables Apply and shows why', async ({
+  page,
+}) => {
+  await openChart(page, 'MSFT');
+  await button(page, 'Pick dates').tap();
+  await button(page, '9 Mar 2026').tap();
+  await button(page, '3 Mar 2026').tap();
+  await expect(
+    text(page, 'The end date is before the start date.'),
+  ).toBeVisible();
+  await expect(button(page, 'Apply')).toBeDisabled();
+  await button(page, '12 Mar 2026').tap();
+  await expect(text(page, 'The end date is in the future.')).toBeVisible();
+  await expect(button(page, 'Apply')).toBeDisabled();
+
+  await choose(page, /^Start/);
+  await button(page, /Go to another year/).tap();
+  await button(page, '1999').tap();
+  await button(page, 'Jun').tap();
+  await button(page, '1 Jun 1999').tap();
+  await button(page, '30 Jun 1999').tap();
+  await button(page, 'Apply').tap();
+  await expect(text(page, '1 Jun 1999 – 30 Jun 1999')).toBeVisible();
+  await expect(part(page, 'price-chart')).toContainText(
+    /Jun 1999 · .*Jun 1999 · /,
+  );
+});
+
+test('every range and type draws in a few nodes, and the choices outlast a restart', async ({
+  page,
+}) => {
+  await openChart(page, 'AAPL');
+  for (const range of '1D 2D 3D 4D 5D 1M 2M 3M 6M YTD 1Y 2Y 3Y 4Y 5Y MAX'.split(
+    ' ',
+  )) {
+    await openTab(page, range);
+    await expect(levelRows(page)).toHaveCount(7);
+    await expect(page.getByTestId('extended-hours')).toHaveCount(
+      /^\dD/.test(range) ? 1 : 0,
+    );
+    expect(await part(page, 'price-chart').locator('*').count()).toBeLessThan(
+      60,
+    );
+  }
+
+  await holdQuotes(page);
+  const levels = await readLevels(page);
+  const drawings = new Set();
+  for (const type of [
+    'Candles',
+    'OHLC bars',
+    'Close',
+    'Typical',
+    'Weighted close',
+    'Median',
+  ]) {
+    await button(page, /^Chart type/).tap();
+    await choose(page, new RegExp(`^${type}`));
+    expect(await readLevels(page)).toEqual(levels);
+    drawings.add(await part(page, 'price-paths').innerHTML());
+  }
+  expect(drawings.size).toBe(6);
+
+  await page.reload();
+  await expect(chosen(page, 'MAX')).toBeInViewport();
+  await expect(button(page, 'Chart type: Median')).toBeVisible();
+  await openChart(page, 'MSFT');
+  await expect(chosen(page, '6M')).toBeInViewport();
+});
+
+test('a link opens its chart, or says why it cannot', async ({ page }) => {
+  await openChart(page, 'brk.b?range=1y&trend=down');
+  await expect(page.getByRole('heading', { name: 'BRK-B' })).toBeVisible();
+  await expect(chosen(page, '1Y')).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Downtrend' })).toBeChecked();
+
+  for (const [target, words] of [
+    ['RUNG?from=2026-03-09&to=2026-03-10', '0.618 · 169.10'],
+    ['MSFT?from=2026-03-07&to=2026-03-08', 'No trading days'],
+    ['FLAT', 'Range too flat'],
+    ['XYZQQ', 'Unknown symbol'],
+  ]) {
+    await page.goto(`/chart/${target}`);
+    await expect(text(page, words)).toBeVisible();
+  }
+});
+
+test('levels follow a dragged handle, which moves neither the page nor a price path', async ({
+  page,
+}) => {
+  await openChart(page, 'RUNG');
+  await choose(page, 'Custom');
+  await expect(part(page, 'swing-low')).toContainText('100.00');
+  await holdQuotes(page);
+  const pathChanges = await watchPricePaths(page);
+  const low = await centreOf(part(page, 'handle-low'));
+  const high = await centreOf(part(page, 'handle-high'));
+  const place = await part(page, 'price-chart').boundingBox();
+
+  const finger = await touch(page, low);
+  await finger.moveTo({ x: (low.x + high.x) / 2, y: low.y - 120 });
+  await expect(level(page, 0.618, '169.10')).toBeAttached();
+  await finger.moveTo({ x: high.x, y: low.y });
+  await finger.lift();
+  await expect(part(page, 'swing-low')).toContainText('9 Mar 2026150.00');
+  expect(await part(page, 'price-chart').boundingBox()).toEqual(place);
+  expect(await pathChanges()).toBe(0);
+
+  await page.reload();
+  await button(page, 'Move swing high one bar later').tap();
+  await expect(level(page, 0.5, '160.00')).toBeVisible();
+  await choose(page, 'Auto');
+  await expect(level(page, 0.5, '150.00')).toBeVisible();
+  await button(page, 'Undo').tap();
+  await expect(level(page, 0.5, '160.00')).toBeVisible();
+});
+
+test('indicators warm up on earlier bars, take new periods, and say when data is short', async ({
+  page,
+}) => {
+  await openChart(page, 'MSFT?range=1M');
+  await holdQuotes(page);
+  const levels = await readLevels(page);
+  await button(page, 'Indicators').tap();
+  await pickIndicator(page, 'sma', /^Simple Moving Average/i);
+  await pickIndicator(page, 'rsi', /^Relative Strength Index/i);
+  await button(page, /^Change SMA/).tap();
+  await page.getByRole('textbox', { name: 'Period' }).fill('200');
+  await button(page, 'Save').tap();
+  await closeSheet(page);
+
+  await expect(part(page, 'legend')).toHaveText(
+    /^SMA 200\s+\d+\.\d\dRSI 14\s+\d+\.\d\d$/,
+  );
+  await expect(page.getByTestId('guides')).toHaveAttribute(
+    'd',
+    /^(M0 [^M]+){2}$/,
+  );
+  expect(await readLevels(page)).toEqual(levels);
+  const onOneMonth = await part(page, 'legend').textContent();
+  await openTab(page, '5Y');
+  await expect(part(page, 'price-chart')).toContainText('2023');
+  await expect(part(page, 'legend')).toHaveText(onOneMonth);
+
+  await openChart(page, 'RUNG');
+  await expect(part(page, 'legend')).toContainText(/RSI 14\s+Not enough data/);
+});

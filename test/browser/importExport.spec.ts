@@ -1,0 +1,64 @@
+import { readFile } from 'node:fs/promises';
+import { expectAccessible } from './support/accessibility';
+import { button, part, text } from './support/app';
+import {
+  chooseFromListMenu,
+  createList,
+  goBack,
+  pasteField,
+  pickFile,
+  shownSymbols,
+} from './support/lists';
+import { expect, test } from './support/test';
+
+const FIRST_TEN = 'PEP BRK-B VOD.L ^RUT CL=F NA CAT MSFT XOM KO'.split(' ');
+
+test('a pasted table is previewed, added in order, exported and imported back', async ({
+  page,
+}) => {
+  const table = ['Symbol', 'XYZQQ', 'SPAXX**', ...FIRST_TEN, 'IBM']
+    .map((symbol, row) => `${row ? 'Z1234567' : 'Account'};${symbol}`)
+    .join('\n');
+  const report = part(page, 'symbol-report');
+  await page.goto('/');
+  await createList(page, 'Oil/Gas');
+  await button(page, 'Import from another app').tap();
+  await pasteField(page).fill(table);
+  await pickFile(page, 'big.csv', Buffer.alloc(5 * 1024 * 1024 + 1, 'A'));
+  await expect(text(page, 'This file is over 5 MB')).toBeVisible();
+  await pickFile(page, 'list.xlsx', Buffer.from('PK\x03\x04\x00'));
+  await expect(text(page, 'Save it as CSV')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Preview').tap();
+  await expect(report).toHaveText(
+    /^10 to add.*1 over the limitIBM.*1 unknownXYZQQ.*1 skippedSPAXX/,
+  );
+  await expectAccessible(page);
+  await goBack(page);
+  await expect(text(page, 'No symbols yet')).toBeVisible();
+
+  await chooseFromListMenu(page, 'Import symbols');
+  await expect(pasteField(page)).toHaveValue(table);
+  await button(page, 'Preview').tap();
+  await button(page, 'Add 10 symbols').tap();
+  await expect(report).toHaveText(/^10 added.*1 over the limitIBM/);
+  await button(page, 'Done').tap();
+  await expect.poll(() => shownSymbols(page)).toEqual(FIRST_TEN);
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    chooseFromListMenu(page, 'Export as CSV'),
+  ]);
+  expect(download.suggestedFilename()).toBe('Oil Gas.csv');
+  await chooseFromListMenu(page, 'Delete list');
+  await button(page, 'Delete').tap();
+
+  await createList(page, 'Copy');
+  await chooseFromListMenu(page, 'Import symbols');
+  await pickFile(page, 'Oil Gas.csv', await readFile(await download.path()));
+  await expect(report).toHaveText(`10 to add${FIRST_TEN.join(', ')}`);
+  await button(page, 'Add 10 symbols').tap();
+  await expect(part(page, 'toast')).toHaveText('10 symbols added');
+  await expect.poll(() => shownSymbols(page)).toEqual(FIRST_TEN);
+});

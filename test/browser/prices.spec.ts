@@ -1,0 +1,101 @@
+import { button, openTab, part, setAirplaneMode, text } from './support/app';
+import { level, openChart, searchField } from './support/chart';
+import { expect, test } from './support/test';
+
+const QUOTES = '**/market/quotes?*';
+
+test('after hours, the header keeps the day’s change and adds the post-market move', async ({
+  page,
+}) => {
+  await page.route(QUOTES, async route => {
+    const response = await route.fetch();
+    const json = await response.json();
+    Object.assign(json.quotes[0], {
+      close: 100,
+      regularClose: 105,
+      change: 5,
+      changePct: 5,
+      price: 103,
+      priceSession: 'post',
+      session: 'post',
+    });
+    await route.fulfill({ response, json });
+  });
+  await openChart(page, 'RUNG');
+  await expect(part(page, 'quote-header')).toContainText(
+    '105.00+5.00 (+5.00%)Post 103.00 −2.00 (−1.90%)Post-market',
+  );
+});
+
+test('offline after a restart, a chart shows its cached figures with their time', async ({
+  page,
+}) => {
+  await openChart(page, 'RUNG');
+  await expect(part(page, 'quote-header')).toContainText('Regular hours');
+  await setAirplaneMode(page, true);
+  await expect(text(page, 'You are offline')).toBeVisible();
+  await page.reload();
+
+  await expect(text(page, /Cached prices as of 11:\d\d/)).toBeVisible();
+  await expect(part(page, 'quote-header')).toContainText(
+    /^170\.00.*As of 11:\d\d/,
+  );
+  await expect(level(page, 0.618, '138.20')).toBeVisible();
+  await openTab(page, 'MAX');
+  await expect(
+    text(page, /this range is not saved on the phone/),
+  ).toBeVisible();
+
+  await setAirplaneMode(page, false);
+  await expect(level(page, 0.618, '138.20')).toBeVisible();
+  await expect(part(page, 'quote-header')).toContainText('Regular hours');
+});
+
+test('a late reply for an earlier search or range is not shown', async ({
+  page,
+}) => {
+  const late = [];
+  await page.route(/search\?q=MS$|interval=5m.*RUNG|RUNG.*interval=5m/, route =>
+    late.push(route),
+  );
+  const letThrough = () =>
+    Promise.all(
+      late
+        .splice(0)
+        .map(async route => route.fulfill({ response: await route.fetch() })),
+    );
+
+  await page.goto('/');
+  await searchField(page).fill('MS');
+  await expect.poll(() => late.length).toBe(1);
+  await searchField(page).fill('RUNG');
+  await expect(part(page, 'result-RUNG')).toBeVisible();
+  await letThrough();
+  await part(page, 'result-RUNG').tap();
+
+  await openTab(page, '5D');
+  await expect.poll(() => late.length).toBe(1);
+  await openTab(page, '1M');
+  await letThrough();
+  await expect(level(page, 0.618, '138.20')).toBeVisible();
+});
+
+test('a crash shows a way back, with the user’s data whole', async ({
+  page,
+  expectedErrors,
+}) => {
+  expectedErrors.push(/Drawing failed/);
+  await openChart(page, 'RUNG');
+  await page.evaluate(() => {
+    const { log10 } = Math;
+    window.mend = () => Object.assign(Math, { log10 });
+    Math.log10 = () => {
+      throw new Error('Drawing failed');
+    };
+  });
+  await page.setViewportSize({ width: 360, height: 800 });
+  await expect(text(page, 'Something went wrong')).toBeVisible();
+  await page.evaluate(() => window.mend());
+  await button(page, 'Back to Home').tap();
+  await expect(part(page, 'quote-RUNG')).toContainText('170.00');
+});

@@ -1,0 +1,161 @@
+import { SAMPLE_SYMBOLS } from '../../dev/market/sample/instruments';
+import { newAccount, signIn } from './support/accounts';
+import { button, choose, openTab, part, text } from './support/app';
+import {
+  closeSheet,
+  openChart,
+  pickIndicator,
+  readLevels,
+} from './support/chart';
+import {
+  addSymbols,
+  createList,
+  goBack,
+  importSymbols,
+  noteField,
+  openList,
+  topToBottom,
+} from './support/lists';
+import { expect, test } from './support/test';
+
+const SIXTY = SAMPLE_SYMBOLS.slice(0, 60);
+const field = (page, name) => page.getByRole('textbox', { name });
+
+async function startWithSixty(page) {
+  const { email } = await newAccount({ full: true });
+  await page.goto('/');
+  await signIn(page, email);
+  await createList(page, 'Evening');
+  await importSymbols(page, SIXTY);
+}
+
+test('acceptance 8: 50 of 60 charts show, and RSI on 6 months is still set after reopening', async ({
+  page,
+}) => {
+  await startWithSixty(page);
+  await openTab(page, 'Charts');
+  await button(page, 'Indicator: none').tap();
+  await pickIndicator(page, 'rsi', /^Relative Strength Index/i);
+  for (const range of ['1 year', '6 months']) {
+    await button(page, /^Range/).tap();
+    await choose(page, range);
+  }
+  await expect(text(page, '50 of 60')).toBeVisible();
+
+  for (const symbol of SIXTY.slice(0, 50)) {
+    const card = part(page, `chart-${symbol}`);
+    await card.evaluate(node => node.scrollIntoView());
+    await expect(part(card, 'legend')).toHaveText(/RSI 14\s+\d/);
+    await expect(part(card, 'price-chart')).toContainText('0.618 · ');
+  }
+  await expect(page.getByTestId(`chart-${SIXTY[50]}`)).toHaveCount(0);
+
+  await page.reload();
+  await openList(page, 'Evening');
+  await openTab(page, 'Charts');
+  await expect(button(page, 'Indicator: RSI')).toBeVisible();
+  await expect(button(page, 'Range: 6 months')).toBeVisible();
+});
+
+test('a whole evening: import, scan, filter, open the first, plan a trade and note it', async ({
+  page,
+}) => {
+  await startWithSixty(page);
+  await openTab(page, 'Levels');
+  await expect(part(page, /^level-[A-Z]/).first()).toBeVisible();
+  await expect(page.getByRole('progressbar')).toBeHidden();
+  await page.route('**/market/quotes?*', () => {});
+  await choose(page, 'Near a level');
+  await expect(
+    text(page, /retraced, (1\.[1-9]|[2-9]|\d\d)[\d.]*%/),
+  ).toHaveCount(0);
+
+  const [first, second] = await topToBottom(part(page, 'scan'), 'level-');
+  const row = part(page, `level-${first}`);
+  const [, trend, ratio] = (await row.innerText()).match(
+    /(up|down)swing[^]*(?:above|below|at|on) ([\d.]+)/,
+  );
+  await row.tap();
+  await expect(
+    page.getByRole('radio', { name: `${trend}trend` }),
+  ).toBeChecked();
+  await expect(text(page, new RegExp(`^${ratio}\\s+Nearest$`))).toBeVisible();
+  await expect(button(page, `Next ${second}`)).toBeVisible();
+
+  const levels = await readLevels(page);
+  await button(page, 'Plan a trade').tap();
+  await button(page, 'Entry at 0.618').tap();
+  await button(page, 'Stop at 0.786').tap();
+  await button(page, 'Target at 0').tap();
+  await field(page, /^Amount to risk/).fill('2500');
+  await button(page, 'Save plan').tap();
+  await button(page, 'Add to note').tap();
+  await button(page, /^Note/).first().tap();
+  for (const price of [levels[0.618], levels[0.786], levels[0]]) {
+    expect(await noteField(page).inputValue()).toContain(price);
+  }
+
+  const barsAsked = [];
+  page.on(
+    'request',
+    request =>
+      request.url().includes('interval=1d') && barsAsked.push(request.url()),
+  );
+  await page.goto('/');
+  await expect(page.getByRole('heading', { name: 'At a level' })).toBeVisible();
+  await openList(page, 'Evening');
+  await openTab(page, 'Levels');
+  await expect(part(page, `level-${first}`)).toBeVisible();
+  await expect(page.getByRole('progressbar')).toBeHidden();
+  expect(barsAsked).toEqual([]);
+});
+
+test('a symbol that fails is marked, and has its own retry', async ({
+  page,
+}) => {
+  const failing = /bars\?symbol=RUNG/;
+  await page.route(failing, route => route.abort());
+  await page.goto('/');
+  await createList(page, 'Two');
+  await addSymbols(page, 'RUNG MSFT');
+  await openTab(page, 'Levels');
+  await expect(part(page, 'level-RUNG')).toContainText('Could not load');
+  await expect(part(page, 'level-MSFT')).toContainText('retraced');
+
+  await openTab(page, 'Charts');
+  await expect(part(part(page, 'chart-MSFT'), 'price-chart')).toBeVisible();
+  const retry = button(part(page, 'chart-RUNG'), 'Try again');
+  await expect(retry).toBeVisible();
+  await page.unroute(failing);
+  await retry.tap();
+  await expect(part(page, 'chart-RUNG')).toContainText('0.618 · 138.20');
+  await openTab(page, 'Levels');
+  await expect(part(page, 'level-RUNG')).toContainText(
+    '30% retraced, 3.6% below 0.236',
+  );
+  await goBack(page);
+});
+
+test('a plan keeps what was typed, refuses a stop on the wrong side, and is drawn', async ({
+  page,
+}) => {
+  await openChart(page, 'RUNG');
+  await button(page, 'Plan a trade').tap();
+  await field(page, 'Entry').fill('138,20');
+  await field(page, 'Stop').fill('150');
+  await button(page, 'Target at 0').tap();
+  await closeSheet(page);
+
+  await button(page, 'Plan a trade').tap();
+  await field(page, /^Amount to risk/).fill('250');
+  await button(page, 'Save plan').tap();
+  await expect(page.getByRole('alert')).toContainText(/below/);
+  await button(page, 'Stop at 0.786').tap();
+  await button(page, 'Save plan').tap();
+  await expect(text(page, '14 shares at 3.68 to 1')).toBeVisible();
+
+  await page.reload();
+  await expect(part(page, 'price-chart')).toContainText(
+    'Target 200.00Entry 138.20Stop 121.40',
+  );
+});

@@ -1,0 +1,157 @@
+import { expectAccessible } from './support/accessibility';
+import { newAccount, signIn } from './support/accounts';
+import { button, choose, openTab, part, text } from './support/app';
+import {
+  addSymbols,
+  chooseFromListMenu,
+  createList,
+  dragRow,
+  goBack,
+  listNames,
+  listRow,
+  openList,
+  shownSymbols,
+  submitSymbols,
+} from './support/lists';
+import { expect, test } from './support/test';
+import { centreOf, drag } from './support/touch';
+
+const expectOrder = (page, symbols) =>
+  expect.poll(() => shownSymbols(page)).toEqual(symbols);
+
+async function swipeLeft(page, symbol, distance) {
+  const from = await centreOf(part(page, `quote-${symbol}`));
+  await drag(page, from, { x: from.x - distance, y: from.y });
+}
+
+test.beforeEach(({ page }) => page.goto('/'));
+
+test('acceptance 5: a new blue list reports what was added, unknown and repeated', async ({
+  page,
+}) => {
+  await openTab(page, 'Watch-lists');
+  await expect(text(page, 'No watch-lists yet. Create one.')).toBeVisible();
+  await button(page, 'Create a watch-list').tap();
+  await button(page, 'Create').tap();
+  await expect(text(page, 'Give the list a name.')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Close').tap();
+
+  await createList(page, 'Tech', 'Blue');
+  await submitSymbols(page, 'MSFT, NVDA, XYZQQ, MSFT');
+  await expect(part(page, 'symbol-report')).toHaveText(
+    /^2 addedMSFT, NVDA1 unknownXYZQQ.*1 duplicateMSFT$/,
+  );
+  await expectAccessible(page);
+  await button(page, 'Done').tap();
+  await expectOrder(page, ['MSFT', 'NVDA']);
+
+  await goBack(page);
+  const row = listRow(page, 'Tech');
+  await expect(row).toContainText('2 symbols');
+  await expect(part(row, 'color-tag')).toHaveCSS(
+    'background-color',
+    'rgb(42, 156, 255)',
+  );
+
+  await row.tap();
+  await chooseFromListMenu(page, 'Delete list');
+  await button(page, 'Delete').tap();
+  await expect(text(page, 'No watch-lists yet. Create one.')).toBeVisible();
+});
+
+test('acceptance 6: order, name and deletion survive a restart', async ({
+  page,
+}) => {
+  const { email } = await newAccount({ full: true });
+  await signIn(page, email);
+  for (const name of ['Tech', 'Energy', 'Banks']) {
+    await createList(page, name);
+    await goBack(page);
+  }
+  await dragRow(page, 2, 0);
+  await expect(listNames(page)).toHaveText(['Banks', 'Tech', 'Energy']);
+  await expectAccessible(page);
+
+  await button(page, 'Options for Tech').tap();
+  await expectAccessible(page);
+  await button(page, 'Move down').tap();
+  await expect(listNames(page)).toHaveText(['Banks', 'Energy', 'Tech']);
+
+  await button(page, 'Options for Tech').tap();
+  await button(page, 'Edit name and colour').tap();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Chips');
+  await choose(page, 'Red');
+  await button(page, 'Save').tap();
+
+  await button(page, 'Options for Energy').tap();
+  await button(page, 'Delete list').tap();
+  await button(page, 'Delete').tap();
+  await expect(listNames(page)).toHaveText(['Banks', 'Chips']);
+
+  await page.reload();
+  await openTab(page, 'Watch-lists');
+  await expect(listNames(page)).toHaveText(['Banks', 'Chips']);
+  await expect(part(listRow(page, 'Chips'), 'color-tag')).toHaveCSS(
+    'background-color',
+    'rgb(240, 90, 90)',
+  );
+});
+
+test('acceptance 7: the pie has a slice for each sector, which lists its symbols', async ({
+  page,
+}) => {
+  await createList(page, 'Mixed');
+  await addSymbols(page, 'MSFT XOM NVDA AAPL');
+  await openTab(page, 'Sectors');
+  await expect(part(page, 'sector-slice')).toHaveCount(2);
+  await expect(button(page, 'Energy, 1 symbol, 25.0%')).toBeVisible();
+  await button(page, 'Technology, 3 symbols, 75.0%').tap();
+  await expectOrder(page, ['MSFT', 'NVDA', 'AAPL']);
+  await expectAccessible(page);
+
+  const { x, y } = await centreOf(page.getByRole('img', { name: /^Pie/ }));
+  await page.touchscreen.tap(x - 50, y - 50);
+  await expectOrder(page, ['XOM']);
+
+  await button(page, /^Energy/).tap();
+  await addSymbols(page, 'SPY');
+  await button(page, 'Unclassified, 1 symbol, 20.0%').tap();
+  await expectOrder(page, ['SPY']);
+});
+
+test('rows expand, swipe away and come back, and a sort spares the hand order', async ({
+  page,
+}) => {
+  await createList(page, 'Staples');
+  await addSymbols(page, 'PEP CAT MSFT');
+  await button(page, 'Details of CAT').tap();
+  await expect(page.getByRole('group', { name: /^Bid size \d/ })).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Details of CAT').tap();
+
+  await swipeLeft(page, 'PEP', 60);
+  await swipeLeft(page, 'CAT', 165);
+  await expectOrder(page, ['PEP', 'MSFT']);
+  await button(page, 'Undo').tap();
+  await expectOrder(page, ['PEP', 'CAT', 'MSFT']);
+
+  const arranged = part(page, 'ordered-symbol');
+  await button(page, 'Reorder').tap();
+  await dragRow(page, 0, 2);
+  await expect(arranged).toHaveText(['CAT', 'MSFT', 'PEP']);
+  await button(page, 'Move MSFT up').tap();
+  await expect(arranged).toHaveText(['MSFT', 'CAT', 'PEP']);
+  await expectAccessible(page);
+  await button(page, 'Done').tap();
+
+  await button(page, 'Sort: My order').tap();
+  await choose(page, 'Symbol');
+  await expectOrder(page, ['CAT', 'MSFT', 'PEP']);
+
+  await page.reload();
+  await openList(page, 'Staples');
+  await button(page, 'Sort: Symbol').tap();
+  await choose(page, 'My order');
+  await expectOrder(page, ['MSFT', 'CAT', 'PEP']);
+});

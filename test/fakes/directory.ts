@@ -1,0 +1,18 @@
+export const listingOf = symbol => ({
+  symbol,
+  name: `${symbol} Inc.`,
+  exchange: 'Nasdaq',
+  sector: 'Technology',
+});
+
+export const manySymbols = count =>
+  Array.from({ length: count }, (_, index) => `S${index}`);
+
+/** The exact symbol search of a market that lists only these symbols. */
+export const createFakeDirectory = listed => ({
+  searchExact: jest.fn(async symbols => ({
+    results: symbols.filter(symbol => listed.includes(symbol)).map(listingOf),
+    unknown: symbols.filter(symbol => !listed.includes(symbol)),
+    unchecked: [],
+  })),
+});

@@ -1,0 +1,115 @@
+import { RequestError } from '../../src/api/RequestError';
+import { barsToColumns } from '../../src/domain/bar';
+import { DAY } from '../../src/domain/time';
+
+/** A Wednesday, in regular hours. */
+export const NOW = Date.parse('2026-03-11T15:00:00Z');
+
+/** One bar a day, ending on `last`. Each is a price, or `[low, high]`. */
+export function dailyBars(prices, last = '2026-03-11') {
+  return prices.map((price, index) => {
+    const [low, high] = Array.isArray(price) ? price : [price, price];
+    const time = Date.parse(last) - (prices.length - 1 - index) * DAY;
+    return { time, open: low, high, low, close: high, volume: 100 };
+  });
+}
+
+export const quoteOf = (symbol, figures = {}) => ({
+  symbol,
+  name: `${symbol} Inc.`,
+  currency: 'USD',
+  price: 412.3,
+  priceSession: 'regular',
+  tradedAt: null,
+  tradingDate: '2026-03-11',
+  regularClose: null,
+  change: 1.2,
+  changePct: 0.29,
+  open: null,
+  high: null,
+  low: null,
+  close: 411.1,
+  volume: null,
+  bid: null,
+  ask: null,
+  bidSize: null,
+  askSize: null,
+  session: 'regular',
+  utcOffset: -240,
+  fetchedAt: new Date(NOW).toISOString(),
+  ...figures,
+});
+
+export const barsReplyOf = (symbol, bars, fields = {}) => ({
+  symbol,
+  interval: '1d',
+  bars: barsToColumns(bars),
+  strayTimes: [],
+  utcOffset: -240,
+  settledUntil: '2026-03-11T20:20:00.000Z',
+  fetchedAt: new Date(NOW).toISOString(),
+  ...fields,
+});
+
+const FAULTS = {
+  429: () => new RequestError('rate-limited', 'Too many requests.', 1),
+  timeout: () =>
+    new RequestError('timeout', 'The server took too long to answer.'),
+};
+
+/** MarketData over `histories`, by symbol. Set `fault` to 429, 'timeout' or 'empty'. */
+export function createFakeMarketData(histories = {}) {
+  const listingOf = symbol => ({
+    symbol,
+    name: `${symbol} Inc.`,
+    exchange: 'Nasdaq',
+    sector: null,
+  });
+  const answer = reply =>
+    jest.fn(async request => {
+      if (FAULTS[fake.fault]) {
+        throw FAULTS[fake.fault]();
+      }
+      return reply(request, fake.fault === 'empty' ? {} : fake.histories);
+    });
+  const fake = {
+    histories,
+    fault: null,
+    now: NOW,
+    search: answer((text, known) =>
+      Object.keys(known)
+        .filter(symbol => symbol.includes(text))
+        .map(listingOf),
+    ),
+    searchExact: answer((symbols, known) => ({
+      results: symbols.filter(symbol => known[symbol]).map(listingOf),
+      unknown: symbols.filter(symbol => !known[symbol]),
+      unchecked: [],
+    })),
+    quotes: answer((symbols, known) => ({
+      quotes: symbols
+        .filter(symbol => known[symbol])
+        .map(symbol =>
+          quoteOf(symbol, {
+            price: known[symbol].at(-1).close,
+            fetchedAt: new Date(fake.now).toISOString(),
+          }),
+        ),
+      unavailable: symbols.filter(symbol => !known[symbol]),
+      heldOver: [],
+    })),
+    bars: answer(({ symbol, from }, known) => {
+      if (!fake.histories[symbol]) {
+        throw new RequestError('not-found', `${symbol} is not a known symbol.`);
+      }
+      const bars = (known[symbol] ?? []).filter(
+        bar => !from || bar.time >= Date.parse(from),
+      );
+      return barsReplyOf(symbol, bars, {
+        fetchedAt: new Date(fake.now).toISOString(),
+        settledUntil: new Date(fake.now + DAY / 4).toISOString(),
+      });
+    }),
+  };
+  return fake;
+}

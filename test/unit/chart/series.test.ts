@@ -1,0 +1,135 @@
+import { historyFromReply } from '../../../src/domain/history';
+import {
+  faultInDates,
+  fetchDateOf,
+  windowOf,
+} from '../../../src/domain/ranges';
+import { seriesOf } from '../../../src/domain/series';
+import { exchangeDate } from '../../../src/domain/time';
+import { barsReplyOf, dailyBars, NOW, quoteOf } from '../../fakes/marketData';
+
+function datesIn(span, bars, today) {
+  const { start, end } = windowOf(span, bars, today);
+  return [...new Set(bars.slice(start, end).map(exchangeDate))];
+}
+
+describe('ranges', () => {
+  const intraday = ['02', '03', '07', '08', '09', '10', '11'].flatMap(day =>
+    [
+      ['08:00', 'pre'],
+      ['23:55', 'post'],
+    ].map(([time, session]) => ({
+      time: Date.parse(`2025-07-${day}T${time}Z`),
+      session,
+      utcOffset: -240,
+    })),
+  );
+  const daily = dailyBars(Array(2000).fill(1));
+
+  test('days are trading days: on a Sunday, 1D shows Friday', () => {
+    expect(datesIn('1D', intraday, '2025-07-13')).toEqual(['2025-07-11']);
+    expect(datesIn('3D', intraday.slice(0, 8), '2025-07-08')).toEqual([
+      '2025-07-03',
+      '2025-07-07',
+      '2025-07-08',
+    ]);
+  });
+
+  test.each([
+    ['1M', '2026-02-11'],
+    ['3M', '2025-12-11'],
+    ['YTD', '2026-01-01'],
+    ['5Y', '2021-03-11'],
+    ['MAX', '2020-09-19'],
+  ])('%s starts on %s', (range, first) =>
+    expect(datesIn(range, daily, '2026-03-11')[0]).toBe(first),
+  );
+
+  test('custom dates are inclusive', () => {
+    expect(
+      datesIn({ from: '2026-03-02', to: '2026-03-03' }, daily, '2026-03-11'),
+    ).toEqual(['2026-03-02', '2026-03-03']);
+  });
+
+  test('custom dates must be in order, and not in the future', () => {
+    const fault = (from, to) => faultInDates({ from, to }, '2026-03-11');
+    expect(fault('2026-03-11', '2026-03-11')).toBeNull();
+    expect(fault('2026-03-05', '2026-03-04')).toMatch('before the start');
+    expect(fault('2026-03-05', '2026-03-12')).toMatch('future');
+    expect(fault('2026-03-12')).toMatch('future');
+  });
+
+  test('a warm-up of 300 bars reaches back 300 trading days, even at 242 a year', () => {
+    const years =
+      (Date.parse('2026-02-11') - Date.parse(fetchDateOf('1M', NOW, 300))) /
+      864e5 /
+      365;
+    expect(years * 242).toBeGreaterThan(300);
+  });
+});
+
+describe('today’s candle', () => {
+  const bars = dailyBars([
+    [95, 100],
+    [101, 104],
+  ]);
+  const lastBars = (figures, fields = {}, live = true) =>
+    seriesOf(historyFromReply(barsReplyOf('A', bars, fields), null), '1M', {
+      quote: quoteOf('A', figures),
+      live,
+    }).bars.slice(1);
+  const afterHours = {
+    session: 'post',
+    priceSession: 'post',
+    price: 150,
+    regularClose: 105,
+  };
+  const settled = { settledUntil: '2026-03-12T13:30:00Z' };
+
+  test('follows a regular-hours quote', () => {
+    expect(lastBars({ price: 107, low: 99, volume: 500 })).toMatchObject([
+      { open: 101, high: 107, low: 99, close: 107, volume: 500 },
+    ]);
+  });
+
+  test('is begun by the first quote of a new day', () => {
+    expect(
+      lastBars({ price: 106, tradingDate: '2026-03-12' }, settled).map(
+        bar => bar.close,
+      ),
+    ).toEqual([104, 106]);
+  });
+
+  test('is never moved by a pre- or post-market price', () => {
+    expect(lastBars(afterHours, settled)).toEqual([bars[1]]);
+    expect(
+      lastBars({ ...afterHours, session: 'pre', priceSession: 'pre' }, settled),
+    ).toEqual([bars[1]]);
+  });
+
+  test('ends on the regular close if it was fetched in mid-session', () => {
+    expect(lastBars(afterHours)).toMatchObject([{ high: 105, close: 105 }]);
+  });
+
+  test('ignores a saved quote that is older than the bars', () => {
+    expect(
+      lastBars(
+        { price: 107, fetchedAt: '2026-03-11T14:00:00.000Z' },
+        {},
+        false,
+      ),
+    ).toEqual([bars[1]]);
+  });
+});
+
+test('a history that is too short for the range gives no series, and so no wrong levels', () => {
+  const history = historyFromReply(
+    barsReplyOf('A', dailyBars([1, 2])),
+    '2025-09-01',
+  );
+  expect(
+    ['6M', '1Y', 'MAX'].map(
+      range => seriesOf(history, range, { live: false }) !== null,
+    ),
+  ).toEqual([true, false, false]);
+});

@@ -1,0 +1,98 @@
+import { SAMPLE_SYMBOLS } from '../../../dev/market/sample/instruments';
+import { createHttpClient } from '../../../src/api/httpClient';
+import { createMarketData } from '../../../src/api/market/MarketData';
+import { Scanner } from '../../../src/api/market/Scanner';
+import { levelsOf } from '../../../src/domain/fibonacci';
+import { chooseSwing } from '../../../src/domain/handles';
+import { fetchDateOf } from '../../../src/domain/ranges';
+import { seriesOf } from '../../../src/domain/series';
+import { DAY } from '../../../src/domain/time';
+import { createFakeMarketData, dailyBars, NOW } from '../../fakes/marketData';
+import { createMemoryStorage } from '../../fakes/memoryStorage';
+import { startLocalMarket } from '../market/localMarket';
+import { createMarket } from '../prices/createMarket';
+
+async function scan(market, symbols, { trend = 'own', now = NOW } = {}) {
+  const scanner = new Scanner(market, () => now);
+  const targets = symbols.map(symbol => ({ symbol, range: '6M', trend }));
+  await scanner.load(targets, new AbortController().signal, () => {});
+  return targets.map(target => scanner.rowOf(target));
+}
+
+const fakeOf = symbols =>
+  createFakeMarketData(
+    Object.fromEntries(
+      symbols.map(symbol => [symbol, dailyBars([100, 200, 140])]),
+    ),
+  );
+
+test('the scan and the chart give the same levels for every sample symbol', async () => {
+  const proxy = await startLocalMarket({ now: () => NOW });
+  const marketData = createMarketData(
+    createHttpClient({ functionsUrl: proxy.url }),
+  );
+  const [scanning, charting] = [
+    createMarket(marketData),
+    createMarket(marketData),
+  ];
+  await scanning.refreshQuotes(SAMPLE_SYMBOLS, 5000);
+  const onChart = {};
+  for (const symbol of SAMPLE_SYMBOLS) {
+    const history = await charting.histories.update({
+      symbol,
+      interval: '1d',
+      from: fetchDateOf('6M', NOW, 300),
+    });
+    onChart[symbol] = seriesOf(history, '6M', scanning.quotes.get(symbol));
+  }
+  for (const trend of ['up', 'down', 'own']) {
+    for (const { target, reading } of await scan(scanning, SAMPLE_SYMBOLS, {
+      trend,
+    })) {
+      expect(levelsOf(reading.swing)).toHaveLength(7);
+      expect(reading.swing).toEqual(
+        chooseSwing(onChart[target.symbol], reading.trend),
+      );
+    }
+  }
+  await proxy.close();
+});
+
+test('a second scan on the same day fetches nothing, even after a restart', async () => {
+  const [fake, storage] = [fakeOf(['A', 'B']), createMemoryStorage()];
+  await scan(createMarket(fake, storage), ['A', 'B']);
+  await new Promise(setImmediate);
+  const rows = await scan(createMarket(fake, storage), ['A', 'B']);
+  expect(rows.map(row => row.reading.standing.retraced)).toEqual([0.6, 0.6]);
+  expect(fake.bars).toHaveBeenCalledTimes(2);
+});
+
+test('symbols that fail are marked, and the rest are read', async () => {
+  const rows = await scan(createMarket(fakeOf(['Z'])), [...'ABCDEFGHIJKLMNZ']);
+  expect(rows.filter(row => !row.failed).map(row => row.target.symbol)).toEqual(
+    ['Z'],
+  );
+});
+
+test('a throttled scan waits and then finishes', async () => {
+  const fake = Object.assign(fakeOf(['A']), { fault: 429 });
+  setTimeout(() => (fake.fault = null), 500);
+  expect(await scan(createMarket(fake), ['A'])).toMatchObject([
+    { failed: false },
+  ]);
+  expect(fake.bars).toHaveBeenCalledTimes(2);
+});
+
+test('in an outage it stops asking, and shows yesterday’s bars with their time', async () => {
+  const fake = fakeOf(SAMPLE_SYMBOLS);
+  const market = createMarket(fake);
+  await scan(market, ['AAPL']);
+  fake.fault = 'timeout';
+  const rows = await scan(market, SAMPLE_SYMBOLS, { now: NOW + DAY });
+  expect(rows.every(row => row.failed)).toBe(true);
+  expect(rows.find(row => row.reading)).toMatchObject({
+    target: { symbol: 'AAPL' },
+    asOf: new Date(NOW).toISOString(),
+  });
+  expect(fake.bars.mock.calls.length).toBeLessThan(15);
+});
