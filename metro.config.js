@@ -21,4 +21,7 @@ const config = mergeConfig(getDefaultConfig(__dirname), {
   resolver: { blockList: [new RegExp(`^${root}.(build|\\.dev)\\b`)] },
 });
 
-module.exports = withSentryConfig(config);
+module.exports = withSentryConfig(config, {
+  includeWebReplay: false,
+  includeWebFeedback: false,
+});

@@ -11,9 +11,10 @@ async function claimExisting(auth: Auth, email: string): Promise<string> {
     // Whoever took this address without proving it must not keep a way in.
     await auth.revokeRefreshTokens(uid);
     await auth.updateUser(uid, {
-      emailVerified: true,
       providersToUnlink: providerData.map(({ providerId }) => providerId),
     });
+    // Unlinking a password can take the address with it.
+    await auth.updateUser(uid, { email, emailVerified: true });
   }
   return uid;
 }

@@ -79,7 +79,7 @@ export default function SheetPanel({
         aria-modal
         aria-label={title}
         onAccessibilityEscape={onClose}
-        style={[styles.panel, tall && layouts.fill, safeArea, slide]}
+        style={[styles.panel, tall && styles.tall, safeArea, slide]}
       >
         <GestureDetector gesture={drag}>
           <View collapsable={false}>
@@ -132,6 +132,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  tall: { flexGrow: 1, flexBasis: 0 },
   grabHandle: {
     alignSelf: 'center',
     width: 36,

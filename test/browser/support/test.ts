@@ -1,7 +1,8 @@
 import { test as base, expect } from '@playwright/test';
 
-// Chromium logs every refused or dropped request, which many tests cause on purpose.
-const NETWORK_LOG = /^Failed to load resource/;
+// Chromium and Firestore log refused or dropped requests, which many tests cause on purpose.
+const NETWORK_LOG =
+  /^Failed to load resource|Could not reach Cloud Firestore backend/;
 
 /** Playwright's `test`, failing on any console error. Push patterns that a test expects. */
 export const test = base.extend<{ expectedErrors: RegExp[] }>({
