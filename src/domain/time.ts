@@ -7,7 +7,9 @@ dayjs.extend(utc);
 export const MINUTE = 60_000;
 export const DAY = 24 * 60 * MINUTE;
 export const ISO_DATE = 'YYYY-MM-DD';
-const READABLE_DATE = 'D MMM YYYY';
+export const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(
+  ' ',
+);
 
 /** An instant, and the exchange's offset from UTC in minutes. */
 export type Moment = Pick<Bar, 'time' | 'utcOffset'>;
@@ -30,14 +32,19 @@ export function calendarDay(date: string): Dayjs {
 }
 
 export function formatDate(date: string): string {
-  return calendarDay(date).format(READABLE_DATE);
+  return formatBarTime({ time: Date.parse(date) });
 }
+
+// These two label every frame of a pan, for which dayjs is too slow.
+export const dayAndMonth = (wall: Date): string =>
+  `${wall.getUTCDate()} ${MONTHS[wall.getUTCMonth()]}`;
+export const timeOfDay = (wall: Date): string =>
+  wall.toISOString().slice(11, 16);
 
 /** A daily bar has no offset, and shows no time of day. */
 export function formatBarTime(bar: Moment): string {
-  return dayjs
-    .utc(wallTime(bar))
-    .format(bar.utcOffset === undefined ? READABLE_DATE : 'D MMM HH:mm');
+  const wall = new Date(wallTime(bar));
+  return `${dayAndMonth(wall)} ${bar.utcOffset === undefined ? wall.getUTCFullYear() : timeOfDay(wall)}`;
 }
 
 /** On the phone's own clock, with as much of the date as it takes. */

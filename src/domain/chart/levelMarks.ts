@@ -28,6 +28,7 @@ export type LevelMarks = {
   backing: string;
   goldenLabels: SizedLabel[];
   otherLabels: SizedLabel[];
+  endLabels: SizedLabel[];
 };
 
 /** Where a swing's end is. It may lie outside the plot. */
@@ -151,6 +152,7 @@ export function levelMarksOf(
       .map(label => boxPath(label.x - 3, label.y - 6, label.width + 3, 12))
       .join(''),
     goldenLabels: golden,
-    otherLabels: [...other, ...endLabels],
+    otherLabels: other,
+    endLabels,
   };
 }

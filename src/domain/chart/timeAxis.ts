@@ -1,9 +1,8 @@
-import { DAY, MINUTE, wallTime } from '../time';
+import { DAY, dayAndMonth, MINUTE, MONTHS, timeOfDay, wallTime } from '../time';
 import type { Timeline } from './timeline';
 
 const CLOSEST_MARKS = 44;
 const EDGE = 16;
-const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 export type TimeMark = { x: number; text: string };
 
@@ -15,23 +14,20 @@ type Period = {
   name: (date: Date, before: Date) => string;
 };
 
-const dayName = (date: Date): string =>
-  `${date.getUTCDate()} ${MONTHS[date.getUTCMonth()]}`;
-
 const minutes = (length: number): Period => ({
   bars: length / 5,
   count: date => Math.floor(date.getTime() / (length * MINUTE)),
   name: (date, before) =>
     date.getUTCDate() === before.getUTCDate()
-      ? date.toISOString().slice(11, 16)
-      : dayName(date),
+      ? timeOfDay(date)
+      : dayAndMonth(date),
 });
 
 const days = (length: number, bars: number): Period => ({
   bars,
   // Day 4 of the epoch was a Monday.
   count: date => Math.floor((date.getTime() / DAY - 4) / length),
-  name: dayName,
+  name: dayAndMonth,
 });
 
 const months = (length: number): Period => ({

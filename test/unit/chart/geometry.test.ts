@@ -56,7 +56,11 @@ test('all nine labels fit a small phone’s chart, and none overlaps another', (
       const marks = levelMarksOf(plotOf(bars), swing, levelsOf(swing), {
         decimals: 4,
       });
-      const labels = [...marks.goldenLabels, ...marks.otherLabels];
+      const labels = [
+        ...marks.goldenLabels,
+        ...marks.otherLabels,
+        ...marks.endLabels,
+      ];
       const overlap = (a, b) =>
         a !== b &&
         Math.abs(a.y - b.y) < LABEL_HEIGHT &&

@@ -44,19 +44,18 @@ export default memo(function Axes({
       <Path d={grid.join('')} stroke={colors.grid} />
       <Labels
         fill={colors.muted}
-        labels={[
-          ...columns.map(({ x, text }) => ({
-            text,
-            x: x - Math.round(labelWidth(text) / 2),
-            y: frame.plotHeight + 10,
-          })),
-          ...rows.filter(
-            ({ y }) =>
-              Math.abs(y - tagY) > LABEL_HEIGHT &&
-              y > 6 &&
-              y < scale.bottom - 6,
-          ),
-        ]}
+        labels={columns.map(({ x, text }) => ({
+          text,
+          x: x - Math.round(labelWidth(text) / 2),
+          y: frame.plotHeight + 10,
+        }))}
+      />
+      <Labels
+        fill={colors.muted}
+        labels={rows.filter(
+          ({ y }) =>
+            Math.abs(y - tagY) > LABEL_HEIGHT && y > 6 && y < scale.bottom - 6,
+        )}
       />
     </>
   );

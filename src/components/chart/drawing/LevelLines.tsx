@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { Path } from 'react-native-svg';
 import { levelMarksOf } from '../../../domain/chart/levelMarks';
 import type { Plot } from '../../../domain/chart/paths';
 import { levelsOf } from '../../../domain/fibonacci';
 import type { Swing } from '../../../domain/swing';
 import { colors } from '../../../theme';
 import Labels from './Labels';
+import Shape from './Shape';
 
 type Props = {
   plot: Plot;
@@ -24,16 +24,17 @@ export default memo(function LevelLines({
   const marks = levelMarksOf(plot, swing, levelsOf(swing, extensions), style);
   return (
     <>
-      <Path d={marks.zone} fill={colors.goldWash} />
-      <Path d={marks.backing} fill={colors.labelBacking} />
-      <Path
+      <Shape d={marks.zone} fill={colors.goldWash} />
+      <Shape d={marks.backing} fill={colors.labelBacking} />
+      <Shape
         testID="level-lines"
         d={marks.otherLines}
         stroke={colors.levelLine}
       />
-      <Path testID="level-lines" d={marks.goldenLines} stroke={colors.gold} />
+      <Shape testID="level-lines" d={marks.goldenLines} stroke={colors.gold} />
       <Labels fill={colors.text} labels={marks.otherLabels} />
       <Labels fill={colors.gold} labels={marks.goldenLabels} />
+      <Labels fill={colors.text} labels={marks.endLabels} />
     </>
   );
 });

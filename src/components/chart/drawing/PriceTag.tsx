@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import type { Frame } from '../../../domain/chart/frame';
 import { isOnScale, type Scale } from '../../../domain/chart/scale';
@@ -17,7 +17,7 @@ type Props = {
   decimals: number;
 };
 
-export default function PriceTag({
+export default memo(function PriceTag({
   frame,
   scale,
   price,
@@ -52,4 +52,4 @@ export default function PriceTag({
       />
     </>
   );
-}
+});

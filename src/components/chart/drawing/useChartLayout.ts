@@ -87,19 +87,19 @@ export function useChartLayout(
       (extent, study) => extentWith(extent, study, timeline),
       widen(timeline, viewport ? [] : markedPrices(content)),
     );
+  const priceScale = useMemo(
+    () => createScale({ low, high }, frame.priceStrip, logScale),
+    [low, high, frame, logScale],
+  );
   const study = studies.find(isPane);
 
   return useMemo(() => {
-    const plot = {
-      timeline,
-      scale: createScale({ low, high }, frame.priceStrip, logScale),
-      density: PixelRatio.get(),
-    };
+    const plot = { timeline, scale: priceScale, density: PixelRatio.get() };
     const scale = study && paneScaleOf(study, timeline, frame.paneStrip);
     return {
       frame,
       plot,
       pane: scale ? { study, plot: { ...plot, scale } } : null,
     };
-  }, [timeline, low, high, frame, logScale, study]);
+  }, [timeline, priceScale, frame, study]);
 }
