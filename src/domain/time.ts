@@ -54,6 +54,6 @@ export function formatLocalTime(time: number | string, now: number): string {
     return then.format('HH:mm');
   }
   return then.format(
-    then.isSame(now, 'year') ? 'D MMM HH:mm' : `${READABLE_DATE} HH:mm`,
+    then.isSame(now, 'year') ? 'D MMM HH:mm' : 'D MMM YYYY HH:mm',
   );
 }

@@ -73,7 +73,7 @@ test('a whole evening: import, scan, filter, open the first, plan a trade and no
   const [first, second] = await topToBottom(part(page, 'scan'), 'level-');
   const row = part(page, `level-${first}`);
   const [, trend, ratio] = (await row.innerText()).match(
-    /(up|down)swing[^]*(?:above|below|at|on) ([\d.]+)/,
+    /(up|down)swing[^]*(?:above|below|at|level) ([\d.]+)/,
   );
   await row.tap();
   await expect(

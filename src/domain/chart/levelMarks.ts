@@ -102,28 +102,39 @@ export function levelMarksOf(
   const texts = shown.map(
     ({ ratio, price }) => `${ratio} · ${formatPrice(price, style.decimals)}`,
   );
-  const widths = texts.map(labelWidth);
-  const lastEndX = ends.length === 2 ? Math.max(ends[0].x, ends[1].x) : width;
-  const pastSwing = lastEndX + BEYOND_HANDLE;
+  const widest = Math.max(...texts.map(labelWidth));
   // An end's label may have to stand to the right of a level's.
-  const movesRight =
-    lastEndX < LEFT_SHARE * width &&
-    (['low', 'high'] as const).every(
-      end =>
-        pastSwing +
-          Math.max(...widths) +
-          2 * INSET +
-          labelWidth(endText(swing, end, style.decimals)) <=
-        width,
+  const rightmost =
+    width -
+    widest -
+    2 * INSET -
+    Math.max(
+      ...(['low', 'high'] as const).map(end =>
+        labelWidth(endText(swing, end, style.decimals)),
+      ),
     );
-  const labels = shown.map(({ ratio, price }, index) => ({
-    text: texts[index],
-    x: movesRight ? pastSwing : INSET,
-    y: rows[index],
-    width: widths[index],
-    golden: isGolden(ratio),
-    rule: rulePath(scale.yOf(price), width),
-  }));
+  const swingIsAtLeft =
+    ends.length === 2 && ends.every(({ x }) => x < LEFT_SHARE * width);
+  const labels = shown.map(({ ratio, price }, index) => {
+    const y = rows[index];
+    const inTheWay = ends.filter(
+      end =>
+        swingIsAtLeft ||
+        (end.x < widest + BEYOND_RING && Math.abs(end.y - y) < LABEL_HEIGHT),
+    );
+    const clear = Math.max(
+      INSET,
+      ...inTheWay.map(({ x }) => x + BEYOND_HANDLE),
+    );
+    return {
+      text: texts[index],
+      x: clear <= rightmost ? clear : INSET,
+      y,
+      width: labelWidth(texts[index]),
+      golden: isGolden(ratio),
+      rule: rulePath(scale.yOf(price), width),
+    };
+  });
   const golden = labels.filter(label => label.golden);
   const other = labels.filter(label => !label.golden);
   const endLabels = [

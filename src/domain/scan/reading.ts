@@ -82,7 +82,10 @@ export function describeStanding({
   const size = formatNumber(Math.abs(distance), 1);
   const place =
     size === '0.0' ? 'at' : `${size}% ${distance > 0 ? 'above' : 'below'}`;
-  return `${formatNumber(100 * Math.max(0, retraced))}% retraced, ${place} ${nearest.ratio}`;
+  const level = Number.isInteger(nearest.ratio)
+    ? `level ${nearest.ratio}`
+    : nearest.ratio;
+  return `${formatNumber(100 * Math.max(0, retraced))}% retraced, ${place} ${level}`;
 }
 
 export const SCAN_FILTERS = {

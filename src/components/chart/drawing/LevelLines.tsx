@@ -25,13 +25,14 @@ export default memo(function LevelLines({
   return (
     <>
       <Shape d={marks.zone} fill={colors.goldWash} />
-      <Shape d={marks.backing} fill={colors.labelBacking} />
+
       <Shape
         testID="level-lines"
         d={marks.otherLines}
         stroke={colors.levelLine}
       />
       <Shape testID="level-lines" d={marks.goldenLines} stroke={colors.gold} />
+      <Shape d={marks.backing} fill={colors.labelBacking} />
       <Labels fill={colors.text} labels={marks.otherLabels} />
       <Labels fill={colors.gold} labels={marks.goldenLabels} />
       <Labels fill={colors.text} labels={marks.endLabels} />

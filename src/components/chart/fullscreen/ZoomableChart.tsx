@@ -69,6 +69,7 @@ export default function ZoomableChart({ title, content }: Props): ReactElement {
       </FullScreenBar>
       <GestureDetector gesture={gesture}>
         <View
+          testID="full-screen"
           collapsable={false}
           style={[layouts.ruleAbove, styles.canvas]}
           onLayout={({ nativeEvent }) => {
