@@ -15,6 +15,7 @@ import { createStore } from '../store/store';
 import { startUserData } from '../store/userData/startUserData';
 import { showToast } from '../utils/showToast';
 import { followDevice } from './followDevice';
+import { loadAhead } from './loadAhead';
 import type { Runtime } from './Runtime';
 import type { Services } from './Services';
 
@@ -49,5 +50,6 @@ export async function launch(services: Services): Promise<Runtime> {
   store.dispatch(startMessages());
   store.dispatch(startSocialLinking(queryClient));
   keepPurchaseChecked(store, services.billing, queryClient);
+  loadAhead();
   return runtime;
 }

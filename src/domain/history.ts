@@ -1,5 +1,10 @@
-import type { BarsReply, Quote } from '../../contracts/market';
-import { barsFromColumns, type Bar } from './bar';
+import { z } from 'zod';
+import {
+  barsReplySchema,
+  type BarsReply,
+  type Quote,
+} from '../../contracts/market';
+import { barsFromColumns, barsToColumns, type Bar } from './bar';
 import { DAY, exchangeDate, wallTime } from './time';
 
 const INTRADAY_FRESH_MS = 20_000;
@@ -16,6 +21,16 @@ export function historyFromReply(
   from: string | null,
 ): History {
   return { ...reply, bars: barsFromColumns(reply.bars), from };
+}
+
+export const savedHistorySchema = barsReplySchema.extend({
+  from: z.iso.date().nullable(),
+});
+
+export function toSavedHistory(
+  history: History,
+): z.infer<typeof savedHistorySchema> {
+  return { ...history, bars: barsToColumns(history.bars) };
 }
 
 export function reachesBackTo(history: History, date: string | null): boolean {

@@ -37,7 +37,19 @@ export function describeSpan(span: Span): string {
 }
 
 function daysBefore(date: string, days: number): string {
-  return calendarDay(date).subtract(days, 'day').format(ISO_DATE);
+  return exchangeDate({ time: Date.parse(date) - days * DAY });
+}
+
+/** A scan asks the same for every symbol, and dayjs is slow. */
+const monthsBack = new Map<string, string>();
+
+function monthsBefore(date: string, months: number): string {
+  const key = `${date} ${months}`;
+  const found =
+    monthsBack.get(key) ??
+    calendarDay(date).subtract(months, 'month').format(ISO_DATE);
+  monthsBack.set(key, found);
+  return found;
 }
 
 /** The earliest date that the span can show; null for all history. */
@@ -54,9 +66,7 @@ export function firstDateOf(span: Span, today: string): string | null {
   if (intervalOf(span) === '5m') {
     return daysBefore(today, INTRADAY_CALENDAR_DAYS);
   }
-  return calendarDay(today)
-    .subtract(Number(span[0]), span[1] === 'M' ? 'month' : 'year')
-    .format(ISO_DATE);
+  return monthsBefore(today, Number(span[0]) * (span[1] === 'M' ? 1 : 12));
 }
 
 /** `date`, or earlier if that is what it takes to hold the bars at these times. */

@@ -12,6 +12,7 @@ import type { ReactElement } from 'react';
 import HomeScreen from '../screens/home/HomeScreen';
 import { colors } from '../theme';
 import type { TabRoutes } from './routes';
+import { screenLayout } from './screenLayout';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -19,6 +20,7 @@ const screenOptions: BottomTabNavigationOptions = {
   headerShown: false,
   tabBarActiveTintColor: colors.gold,
   tabBarInactiveTintColor: colors.muted,
+  tabBarLabelStyle: { fontFamily: 'System' },
 };
 
 function tab(title: string, Icon: LucideIcon): BottomTabNavigationOptions {
@@ -27,7 +29,7 @@ function tab(title: string, Icon: LucideIcon): BottomTabNavigationOptions {
 
 export default function BottomTabs(): ReactElement {
   return (
-    <Tab.Navigator screenOptions={screenOptions}>
+    <Tab.Navigator screenLayout={screenLayout} screenOptions={screenOptions}>
       <Tab.Screen
         name="Home"
         options={tab('Home', House)}

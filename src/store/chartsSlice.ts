@@ -1,4 +1,10 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  lruMemoize,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { z } from 'zod';
 import {
   chartTypeSchema,
@@ -106,3 +112,17 @@ export const selectPlan = (
   state: RootState,
   symbol: string,
 ): TradePlan | undefined => state.charts.plans[symbol];
+
+/** The choices of the symbols whose daily swing the user has set, which are all that a scan heeds. */
+export const selectOwnSwings: (state: RootState) => Record<string, ChartPrefs> =
+  createSelector(
+    [(state: RootState) => state.charts.prefs],
+    prefs =>
+      Object.fromEntries(
+        Object.entries(prefs).filter(([, { handles }]) => handles['1d']),
+      ),
+    {
+      memoize: lruMemoize,
+      memoizeOptions: { resultEqualityCheck: shallowEqual },
+    },
+  );

@@ -18,8 +18,8 @@ import { createFakeMarketData, dailyBars, NOW } from '../fakes/marketData';
 import { createMemoryStorage } from '../fakes/memoryStorage';
 
 let mockInView;
-jest.mock('@react-navigation/native', () => ({
-  useIsFocused: () => mockInView,
+jest.mock('../../src/hooks/useIsInView', () => ({
+  useIsInView: () => mockInView,
 }));
 
 beforeEach(() => {

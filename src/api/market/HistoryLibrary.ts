@@ -1,12 +1,12 @@
 import { LRUCache } from 'lru-cache';
-import { z } from 'zod';
-import { barsReplySchema, type Interval } from '../../../contracts/market';
-import { barsToColumns } from '../../domain/bar';
+import { type Interval } from '../../../contracts/market';
 import {
   historyFromReply,
   joinHistory,
   lastSettledBar,
   reachesBackTo,
+  savedHistorySchema,
+  toSavedHistory,
   type History,
 } from '../../domain/history';
 import { exchangeDate } from '../../domain/time';
@@ -15,8 +15,6 @@ import type { MarketData } from './MarketData';
 import type { PriceCache } from './PriceCache';
 
 const BARS_IN_MEMORY = 20_000;
-
-const savedSchema = barsReplySchema.extend({ from: z.iso.date().nullable() });
 
 export type HistoryRequest = {
   symbol: string;
@@ -49,7 +47,7 @@ export class HistoryLibrary {
   async onDevice(request: HistoryRequest): Promise<History | undefined> {
     const key = keyOf(request);
     if (!this.recent.has(key)) {
-      const saved = await this.cache.read(key, savedSchema);
+      const saved = await this.cache.read(key, savedHistorySchema);
       if (saved && !this.recent.has(key)) {
         this.recent.set(key, historyFromReply(saved, saved.from));
       }
@@ -116,10 +114,7 @@ export class HistoryLibrary {
       !reachesBackTo(history, rival.from);
     if (!longerArrivedMeanwhile) {
       this.recent.set(keyOf(request), history);
-      this.cache.write(keyOf(request), {
-        ...history,
-        bars: barsToColumns(history.bars),
-      });
+      this.cache.write(keyOf(request), toSavedHistory(history));
     }
   }
 }

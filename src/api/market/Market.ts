@@ -1,5 +1,6 @@
 import { inBatches } from '../../domain/batches';
 import { BackOff } from './BackOff';
+import { DigestShelf } from './DigestShelf';
 import { HistoryLibrary } from './HistoryLibrary';
 import type { MarketData } from './MarketData';
 import type { PriceCache } from './PriceCache';
@@ -12,6 +13,7 @@ const JUST_FETCHED_MS = 1500;
 export class Market {
   readonly quotes: QuoteBook;
   readonly histories: HistoryLibrary;
+  readonly digests: DigestShelf;
   readonly quoteBackOff: BackOff;
 
   constructor(
@@ -21,6 +23,7 @@ export class Market {
   ) {
     this.quotes = new QuoteBook(cache);
     this.histories = new HistoryLibrary(marketData, cache);
+    this.digests = new DigestShelf(cache);
     this.quoteBackOff = new BackOff(onOutage);
   }
 

@@ -1,11 +1,10 @@
+import { inBatches } from '../../domain/batches';
 import {
   msUntilOutdated,
   reachesBackTo,
   type History,
 } from '../../domain/history';
-import { inBatches } from '../../domain/batches';
 import { dateHolding, fetchDateOf } from '../../domain/ranges';
-import { condense } from '../../domain/scan/condense';
 import {
   markedTimes,
   readSeries,
@@ -13,6 +12,7 @@ import {
   type ScanTarget,
 } from '../../domain/scan/reading';
 import { seriesOf } from '../../domain/series';
+import { hasTime, nextSlice } from '../../domain/timeSlice';
 import type { HistoryRequest } from './HistoryLibrary';
 import type { Market } from './Market';
 import { createPacer, type Pacer } from './pacer';
@@ -85,10 +85,8 @@ export class Scanner {
   ): Promise<void> {
     const paced = createPacer(signal);
     const fetches: Promise<void>[] = [];
-    const due = targets.filter(target => {
-      const loaded = this.find(target);
-      return loaded?.failed || !this.isCurrent(loaded?.digest);
-    });
+    const due = await this.takeFromShelf(targets);
+    onProgress();
     for (const batch of inBatches(due)) {
       if (signal.aborted) {
         break;
@@ -107,6 +105,31 @@ export class Scanner {
       onProgress();
     }
     await Promise.all(fetches);
+    this.market.digests.save();
+  }
+
+  /** Gives the targets for which there is nothing current. */
+  private async takeFromShelf(
+    targets: readonly ScanTarget[],
+  ): Promise<ScanTarget[]> {
+    await this.market.digests.restore();
+    const due: ScanTarget[] = [];
+    for (const target of targets) {
+      const loaded = this.find(target);
+      if (!loaded?.failed && this.isCurrent(loaded?.digest)) {
+        continue;
+      }
+      const digest = this.market.digests.find(target);
+      if (this.isCurrent(digest)) {
+        this.show(target, digest, false);
+      } else {
+        due.push(target);
+      }
+      if (!hasTime()) {
+        await nextSlice();
+      }
+    }
+    return due;
   }
 
   private async fetch(
@@ -136,13 +159,18 @@ export class Scanner {
     history: History | undefined,
     failed: boolean,
   ): void {
-    const series = history && seriesOf(history, target.range, { live: false });
-    const digest = series
-      ? {
-          ...history,
-          bars: condense(series.bars, series.window, markedTimes(target)),
-        }
-      : undefined;
+    this.show(
+      target,
+      history && this.market.digests.add(target, history),
+      failed,
+    );
+  }
+
+  private show(
+    target: ScanTarget,
+    digest: History | undefined,
+    failed: boolean,
+  ): void {
     this.loaded.set(target.symbol, { key: keyOf(target), digest, failed });
     // Read now, a few at a time, and not all together in one render.
     this.rowOf(target);

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectUser } from '../../store/accountSlice';
 import RoundButton from '../common/RoundButton';
 
-export default function AccountButton(): ReactElement {
+export default memo(function AccountButton(): ReactElement {
   const navigation = useNavigation();
   const user = useAppSelector(selectUser);
   return user ? (
@@ -23,4 +24,4 @@ export default function AccountButton(): ReactElement {
       onPress={() => navigation.navigate('SignIn')}
     />
   );
-}
+});

@@ -1,10 +1,11 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
-import type { Trend } from '../../../contracts/chart';
-import { levelsOf } from '../../domain/fibonacci';
+import { type ReactElement, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
+import type { ChartType, Trend } from '../../../contracts/chart';
 import type { MainChart } from '../../hooks/chart/useMainChart';
 import { useOwnSwing } from '../../hooks/chart/useOwnSwing';
 import type { ChartPrefs } from '../../store/chartsSlice';
 import Banner from '../common/Banner';
+import Deferred from '../common/Deferred';
 import PlanSection from '../plan/PlanSection';
 import BarsCaption from './BarsCaption';
 import ChartPanel from './ChartPanel';
@@ -35,9 +36,11 @@ export default function ChartWorkspace({
   const { content, prefs } = chart;
   const own = useOwnSwing(symbol, chart, onChoose);
   const swing = own.swing ?? content?.swing ?? null;
-  const setTrend = (trend: Trend): void => onChoose({ trend });
-  // The chart is drawn first, and what lies under it a frame later.
-  const withRest = useDeferredValue(true, false);
+  const setTrend = useLatestCallback((trend: Trend) => onChoose({ trend }));
+  const setChartType = useLatestCallback((chartType: ChartType) =>
+    onChoose({ chartType }),
+  );
+  const setCustom = useLatestCallback(own.setCustom);
 
   return (
     <>
@@ -49,50 +52,46 @@ export default function ChartWorkspace({
         onOpen={onFullScreen}
       />
       <BarsCaption state={chart} />
-      {withRest && (
-        <>
-          <SwingControls
-            trend={prefs.trend}
-            custom={own.swing !== null}
+      <Deferred>
+        <SwingControls
+          trend={prefs.trend}
+          custom={own.swing !== null}
+          onTrend={setTrend}
+          onCustom={setCustom}
+        />
+        {content && own.swing && (
+          <SwingEditor
+            content={content}
+            swing={own.swing}
+            onChange={own.setHandles}
+          />
+        )}
+        {own.lost && (
+          <Banner
+            title="Your swing’s bars are no longer available"
+            detail="These are the automatic levels."
+            action={{ label: 'OK', onPress: () => own.setCustom(false) }}
+          />
+        )}
+        {content && (
+          <SwingNotice
+            swing={swing}
+            own={own.swing !== null}
             onTrend={setTrend}
-            onCustom={own.setCustom}
           />
-          {content && own.swing && (
-            <SwingEditor
-              content={content}
-              swing={own.swing}
-              onChange={own.setHandles}
-            />
-          )}
-          {own.lost && (
-            <Banner
-              title="Your swing’s bars are no longer available"
-              detail="These are the automatic levels."
-              action={{ label: 'OK', onPress: () => own.setCustom(false) }}
-            />
-          )}
-          {content && (
-            <SwingNotice
-              swing={swing}
-              own={own.swing !== null}
-              onTrend={setTrend}
-            />
-          )}
-          <ChartTools
-            value={prefs.chartType}
-            onChange={chartType => onChoose({ chartType })}
+        )}
+        <ChartTools value={prefs.chartType} onChange={setChartType} />
+        {content && swing && (
+          <LevelsCard
+            swing={swing}
+            extensions={content.extensions}
+            price={content.series.price}
+            decimals={content.decimals}
           />
-          {content && swing && (
-            <LevelsCard
-              levels={levelsOf(swing, content.extensions)}
-              price={content.series.price}
-              decimals={content.decimals}
-            />
-          )}
-          <PlanSection symbol={symbol} swing={swing} />
-          {children}
-        </>
-      )}
+        )}
+        <PlanSection symbol={symbol} swing={swing} />
+        {children}
+      </Deferred>
     </>
   );
 }

@@ -1,24 +1,32 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   isGolden,
+  levelsOf,
   nearestLevel,
   percentFrom,
-  type Level,
 } from '../../domain/fibonacci';
 import { formatPercent, formatPrice } from '../../domain/format';
+import type { Swing } from '../../domain/swing';
 import { colors, layouts, space } from '../../theme';
 import RowGroup from '../common/RowGroup';
 import Section from '../common/Section';
 import Text from '../common/Text';
 
-type Props = { levels: Level[]; price: number; decimals: number };
+type Props = {
+  swing: Swing;
+  extensions?: boolean;
+  price: number;
+  decimals: number;
+};
 
-export default function LevelsCard({
-  levels,
+export default memo(function LevelsCard({
+  swing,
+  extensions,
   price,
   decimals,
 }: Props): ReactElement {
+  const levels = levelsOf(swing, extensions);
   const nearest = nearestLevel(levels, price);
   return (
     <Section
@@ -63,7 +71,7 @@ export default function LevelsCard({
       </RowGroup>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.md, paddingVertical: space.sm },

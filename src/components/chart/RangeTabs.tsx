@@ -1,5 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { rangeSchema, type Range } from '../../../contracts/chart';
 import { describeSpan, type Span } from '../../domain/ranges';
@@ -19,7 +20,7 @@ type Props = {
   onCalendar: () => void;
 };
 
-export default function RangeTabs({
+export default memo(function RangeTabs({
   span,
   onChange,
   onCalendar,
@@ -50,4 +51,4 @@ export default function RangeTabs({
       )}
     </View>
   );
-}
+});

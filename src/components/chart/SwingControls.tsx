@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Trend } from '../../../contracts/chart';
 import { layouts, space } from '../../theme';
@@ -21,7 +22,7 @@ type Props = {
   onCustom: (custom: boolean) => void;
 };
 
-export default function SwingControls({
+export default memo(function SwingControls({
   trend,
   custom,
   onTrend,
@@ -45,7 +46,7 @@ export default function SwingControls({
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   controls: { rowGap: space.sm },

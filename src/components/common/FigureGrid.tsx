@@ -29,5 +29,5 @@ export default function FigureGrid({ figures }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
-  cell: { minWidth: '33.3%', paddingRight: space.xs },
+  cell: { minWidth: '33.3%', paddingRight: space.sm },
 });

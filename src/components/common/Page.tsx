@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layouts, space } from '../../theme';
+import Deferred from './Deferred';
 
 type Props = {
   header?: ReactNode;
@@ -15,6 +16,8 @@ type Props = {
   footer?: ReactNode;
   /** The body brings its own list and margins. */
   fixed?: boolean;
+  /** The body is drawn with the header, and not just after it. */
+  urgent?: boolean;
   children: ReactNode;
 };
 
@@ -22,6 +25,7 @@ export default function Page({
   header,
   footer,
   fixed,
+  urgent,
   children,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
@@ -32,18 +36,19 @@ export default function Page({
     paddingRight: insets.right,
     paddingBottom: aboveTabBar ? 0 : insets.bottom,
   };
+  const body = urgent ? children : <Deferred>{children}</Deferred>;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View style={[layouts.fill, safeArea]}>
         {header}
         {fixed ? (
-          <View style={layouts.fill}>{children}</View>
+          <View style={layouts.fill}>{body}</View>
         ) : (
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.body}
           >
-            {children}
+            {body}
           </ScrollView>
         )}
         {footer ? (

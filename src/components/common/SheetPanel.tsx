@@ -17,6 +17,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useBackButton } from '../../hooks/useBackButton';
 import { colors, corner, layouts, space } from '../../theme';
+import Deferred from './Deferred';
 import RoundButton from './RoundButton';
 import Text from './Text';
 
@@ -99,7 +100,7 @@ export default function SheetPanel({
           </View>
         </GestureDetector>
         {tall ? (
-          children
+          <Deferred>{children}</Deferred>
         ) : (
           <ScrollView
             keyboardShouldPersistTaps="handled"

@@ -1,14 +1,9 @@
 import { useRef, type ReactElement } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
-import { colors, corner, space, TAP_TARGET } from '../../theme';
+import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { TAP_TARGET } from '../../theme';
 import type { ChoiceProps } from './choice';
-import Text from './Text';
-import Touchable from './Touchable';
+import UnderlineTab from './UnderlineTab';
 
 export default function UnderlineTabs<Value>({
   label,
@@ -17,6 +12,9 @@ export default function UnderlineTabs<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   const scroller = useRef<ScrollView>(null);
+  const choose = useLatestCallback((index: number) =>
+    onChange(choices[index].value),
+  );
   const reveal = ({ nativeEvent }: LayoutChangeEvent): void =>
     scroller.current?.scrollTo({
       x: Math.max(0, nativeEvent.layout.x - 3.5 * TAP_TARGET),
@@ -33,24 +31,16 @@ export default function UnderlineTabs<Value>({
       style={styles.strip}
       contentContainerStyle={styles.tabs}
     >
-      {choices.map(choice => {
-        const chosen = choice.value === value;
-        return (
-          <Touchable
-            key={choice.label}
-            role="tab"
-            aria-selected={chosen}
-            onLayout={chosen ? reveal : undefined}
-            onPress={() => onChange(choice.value)}
-            style={styles.tab}
-          >
-            <Text variant="strong" tone={chosen ? 'text' : 'muted'}>
-              {choice.label}
-            </Text>
-            {chosen && <View style={styles.underline} />}
-          </Touchable>
-        );
-      })}
+      {choices.map((choice, index) => (
+        <UnderlineTab
+          key={choice.label}
+          label={choice.label}
+          index={index}
+          chosen={choice.value === value}
+          onLayout={choice.value === value ? reveal : undefined}
+          onPress={choose}
+        />
+      ))}
     </ScrollView>
   );
 }
@@ -58,18 +48,4 @@ export default function UnderlineTabs<Value>({
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
   tabs: { flexGrow: 1 },
-  tab: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.sm,
-  },
-  underline: {
-    position: 'absolute',
-    bottom: space.xs,
-    width: 18,
-    height: 2,
-    borderRadius: corner.sm,
-    backgroundColor: colors.gold,
-  },
 });

@@ -13,8 +13,11 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import type { Post } from '../../../contracts/social';
 import { useSocialLink } from '../../hooks/feed/useSocialLink';
 import { colors, layouts, space } from '../../theme';
+import Deferred from '../common/Deferred';
 import PostCard from './PostCard';
 import PostMenu from './PostMenu';
+
+const USUAL_HEIGHT = 180;
 
 type Props = Pick<
   FlashListProps<Post>,
@@ -43,12 +46,14 @@ export default function PostList({
   const [menuPost, setMenuPost] = useState<Post | null>(null);
   const renderPost = useCallback<ListRenderItem<Post>>(
     ({ item }) => (
-      <PostCard
-        post={item}
-        central={item.id === centralId}
-        mayReply={mayWrite}
-        onMenu={setMenuPost}
-      />
+      <Deferred height={USUAL_HEIGHT}>
+        <PostCard
+          post={item}
+          central={item.id === centralId}
+          mayReply={mayWrite}
+          onMenu={setMenuPost}
+        />
+      </Deferred>
     ),
     [centralId, mayWrite],
   );

@@ -1,11 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type { WatchList } from '../../../contracts/userData';
+import type { ScanRow } from '../../api/market/Scanner';
 import { SCAN_FILTERS, type ScanTarget } from '../../domain/scan/reading';
 import { scanTargetOf } from '../../hooks/scan/scanTargets';
 import { useScan } from '../../hooks/scan/useScan';
 import { useAppSelector } from '../../hooks/useStore';
-import type { ChartPrefs } from '../../store/chartsSlice';
+import { selectOwnSwings, type ChartPrefs } from '../../store/chartsSlice';
 import { selectLists, symbolsOf } from '../../store/userData/selectors';
 import RowGroup from '../common/RowGroup';
 import Section from '../common/Section';
@@ -35,10 +44,11 @@ function watchedTargets(
   return [...targets.values()];
 }
 
-export default function AtALevel(): ReactElement | null {
+export default memo(function AtALevel(): ReactElement | null {
   const navigation = useNavigation();
-  const lists = useAppSelector(selectLists);
-  const prefs = useAppSelector(state => state.charts.prefs);
+  // Both change on other screens, whose taps must not wait for this one.
+  const lists = useDeferredValue(useAppSelector(selectLists));
+  const prefs = useDeferredValue(useAppSelector(selectOwnSwings));
   const [started, setStarted] = useState(false);
   const [all, setAll] = useState(false);
   useEffect(() => {
@@ -56,6 +66,10 @@ export default function AtALevel(): ReactElement | null {
   );
   const complete =
     scan.rows.length === targets.length && scan.rows.every(row => !row.failed);
+  const open = useLatestCallback((row: ScanRow) =>
+    navigation.navigate('Chart', chartRouteOf(row, near)),
+  );
+
   if (targets.length === 0) {
     return null;
   }
@@ -74,13 +88,7 @@ export default function AtALevel(): ReactElement | null {
       {near.length > 0 && (
         <RowGroup>
           {near.slice(0, all ? undefined : MOST_SHOWN).map(row => (
-            <LevelRow
-              key={row.target.symbol}
-              row={row}
-              onOpen={() =>
-                navigation.navigate('Chart', chartRouteOf(row, near))
-              }
-            />
+            <LevelRow key={row.target.symbol} row={row} onOpen={open} />
           ))}
         </RowGroup>
       )}
@@ -94,4 +102,4 @@ export default function AtALevel(): ReactElement | null {
       </Text>
     </Section>
   );
-}
+});

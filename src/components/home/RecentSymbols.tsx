@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useAppDispatch } from '../../hooks/useStore';
 import { recentsCleared } from '../../store/recentsSlice';
 import EmptyState from '../common/EmptyState';
@@ -10,7 +11,7 @@ import QuoteRow from '../quotes/QuoteRow';
 
 type Props = { symbols: string[]; onSearch: () => void };
 
-export default function RecentSymbols({
+export default memo(function RecentSymbols({
   symbols,
   onSearch,
 }: Props): ReactElement {
@@ -44,4 +45,4 @@ export default function RecentSymbols({
       </RowGroup>
     </Section>
   );
-}
+});

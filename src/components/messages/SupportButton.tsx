@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Headset from 'lucide-react-native/icons/headset';
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectUnreadCount } from '../../store/messages/messagesSlice';
 import RoundButton from '../common/RoundButton';
 
-export default function SupportButton(): ReactElement {
+export default memo(function SupportButton(): ReactElement {
   const navigation = useNavigation();
   const unread = useAppSelector(selectUnreadCount);
   return (
@@ -16,4 +17,4 @@ export default function SupportButton(): ReactElement {
       onPress={() => navigation.navigate('Messages')}
     />
   );
-}
+});

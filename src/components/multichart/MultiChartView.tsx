@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '../../../contracts/limits';
 import type { WatchList } from '../../../contracts/userData';
@@ -18,7 +18,7 @@ import MultiChartControls from './MultiChartControls';
 
 type Props = { list: WatchList };
 
-export default function MultiChartView({ list }: Props): ReactElement {
+export default memo(function MultiChartView({ list }: Props): ReactElement {
   const {
     sort,
     multiChartRange: range,
@@ -88,7 +88,7 @@ export default function MultiChartView({ list }: Props): ReactElement {
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   top: { gap: space.xs, paddingBottom: space.xs },

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useHasNote } from '../../hooks/notes/useNote';
 import RoundButton from '../common/RoundButton';
 
 type Props = { symbol: string };
 
-export default function NoteButton({ symbol }: Props): ReactElement {
+export default memo(function NoteButton({ symbol }: Props): ReactElement {
   const navigation = useNavigation();
   const hasNote = useHasNote(symbol);
   return (
@@ -18,4 +19,4 @@ export default function NoteButton({ symbol }: Props): ReactElement {
       onPress={() => navigation.navigate('Note', { symbol })}
     />
   );
-}
+});

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useNote } from '../../hooks/notes/useNote';
 import Card from '../common/Card';
 import Section from '../common/Section';
@@ -9,7 +10,7 @@ import NoteTime from './NoteTime';
 
 type Props = { symbol: string };
 
-export default function NoteCard({ symbol }: Props): ReactElement | null {
+export default memo(function NoteCard({ symbol }: Props): ReactElement | null {
   const navigation = useNavigation();
   const note = useNote(symbol);
   return note ? (
@@ -25,4 +26,4 @@ export default function NoteCard({ symbol }: Props): ReactElement | null {
       </Touchable>
     </Section>
   ) : null;
-}
+});

@@ -1,5 +1,5 @@
 import Target from 'lucide-react-native/icons/target';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCurrency } from '../../domain/format';
 import type { Swing } from '../../domain/swing';
@@ -25,7 +25,10 @@ import PlanSummary from './PlanSummary';
 
 type Props = { symbol: string; swing: Swing | null };
 
-export default function PlanSection({ symbol, swing }: Props): ReactElement {
+export default memo(function PlanSection({
+  symbol,
+  swing,
+}: Props): ReactElement {
   const dispatch = useAppDispatch();
   const plan = useAppSelector(state => selectPlan(state, symbol));
   const decimals = useSetting('decimals');
@@ -106,4 +109,4 @@ export default function PlanSection({ symbol, swing }: Props): ReactElement {
       )}
     </>
   );
-}
+});

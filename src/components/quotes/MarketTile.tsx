@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatPercent, formatPrice } from '../../domain/format';
 import { regularPrice } from '../../domain/quote';
@@ -13,7 +14,7 @@ import Sparkline from './Sparkline';
 
 type Props = { symbol: string; slim?: boolean };
 
-export default function MarketTile({ symbol, slim }: Props): ReactElement {
+export default memo(function MarketTile({ symbol, slim }: Props): ReactElement {
   const navigation = useNavigation();
   const decimals = useSetting('decimals');
   const entry = useQuote(symbol);
@@ -41,7 +42,7 @@ export default function MarketTile({ symbol, slim }: Props): ReactElement {
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center' },

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { formatNumber, formatPrice, formatVolume } from '../../domain/format';
 import { useQuote } from '../../hooks/market/useQuote';
 import { useSetting } from '../../hooks/useSetting';
@@ -6,7 +7,7 @@ import FigureGrid from '../common/FigureGrid';
 
 type Props = { symbol: string };
 
-export default function QuoteFigures({ symbol }: Props): ReactElement {
+export default memo(function QuoteFigures({ symbol }: Props): ReactElement {
   const { quote } = useQuote(symbol);
   const decimals = useSetting('decimals');
   return (
@@ -24,4 +25,4 @@ export default function QuoteFigures({ symbol }: Props): ReactElement {
       }}
     />
   );
-}
+});

@@ -1,5 +1,6 @@
 import { extent } from 'd3-array';
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import Svg, { Polyline } from 'react-native-svg';
 import { useSeries } from '../../hooks/market/useSeries';
 
@@ -9,7 +10,7 @@ const HEIGHT = 26;
 type Props = { symbol: string; color: string };
 
 /** The closes of the latest trading day. Empty until there are real ones. */
-export default function Sparkline({ symbol, color }: Props): ReactElement {
+export default memo(function Sparkline({ symbol, color }: Props): ReactElement {
   const { series } = useSeries(symbol, '1D');
   const closes =
     series?.bars.slice(series.window.start).map(bar => bar.close) ?? [];
@@ -33,4 +34,4 @@ export default function Sparkline({ symbol, color }: Props): ReactElement {
       )}
     </Svg>
   );
-}
+});

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, corner, layouts, space } from '../../theme';
 import Text from '../common/Text';
@@ -12,7 +13,7 @@ type Props = {
 };
 
 /** A round badge, and the symbol over its name. */
-export default function SymbolIdentity({
+export default memo(function SymbolIdentity({
   symbol,
   name,
   mark,
@@ -42,7 +43,7 @@ export default function SymbolIdentity({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,23 +1,37 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { HeldOrder } from '../../hooks/useHeldOrder';
-import { layouts, space } from '../../theme';
+import type { SetContact } from '../../hooks/useHeldOrder';
+import { DRAW_AHEAD, layouts, space } from '../../theme';
+import Deferred from '../common/Deferred';
 
 /** Left on, the list would scroll after a row that the sort has moved. */
 const STAY_PUT = { disabled: true };
 
-const keyOf = (symbol: string): string => symbol;
-
-type Props = HeldOrder & Omit<FlashListProps<string>, 'data'>;
+type Props<Row> = Omit<FlashListProps<Row>, 'renderItem'> & {
+  renderRow: (row: Row) => ReactElement;
+  usualRowHeight: number;
+  setContact: SetContact;
+};
 
 /** A long list of symbols in a live order, which reports a finger on it. */
-export default function SymbolRows({
-  order,
+export default function SymbolRows<Row>({
+  renderRow,
+  usualRowHeight,
   setContact,
   testID,
   ...list
-}: Props): ReactElement {
+}: Props<Row>): ReactElement {
+  const renderItem = useCallback<ListRenderItem<Row>>(
+    ({ item }) => (
+      <Deferred height={usualRowHeight}>{renderRow(item)}</Deferred>
+    ),
+    [renderRow, usualRowHeight],
+  );
   return (
     <View
       testID={testID}
@@ -27,8 +41,8 @@ export default function SymbolRows({
       onTouchCancel={() => setContact('touch', false)}
     >
       <FlashList
-        data={order}
-        keyExtractor={keyOf}
+        renderItem={renderItem}
+        drawDistance={DRAW_AHEAD}
         maintainVisibleContentPosition={STAY_PUT}
         onScrollBeginDrag={() => setContact('scroll', true)}
         onScrollEndDrag={() => setContact('scroll', false)}

@@ -1,13 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  useCallback,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { WatchList } from '../../../contracts/userData';
 import type { ScanRow } from '../../api/market/Scanner';
 import { SCAN_FILTERS } from '../../domain/scan/reading';
@@ -39,9 +33,11 @@ const NONE_FOUND = {
   broken: 'No swing is broken',
 };
 
+const keyOf = (row: ScanRow): string => row.target.symbol;
+
 type Props = { list: WatchList };
 
-export default function LevelsView({ list }: Props): ReactElement {
+export default memo(function LevelsView({ list }: Props): ReactElement {
   const navigation = useNavigation();
   const scan = useListScan(list);
   const total = symbolsOf(list).length;
@@ -53,17 +49,21 @@ export default function LevelsView({ list }: Props): ReactElement {
     );
     return new Map(rows.map(row => [row.target.symbol, row]));
   }, [scan.rows, filter]);
-  const held = useHeldOrder([...shown.keys()], filter);
-
-  // Read at the tap, so that a new order does not re-render every row.
-  const inOrder = useRef<ScanRow[]>([]);
-  useLayoutEffect(() => {
-    inOrder.current = held.order.flatMap(symbol => shown.get(symbol) ?? []);
-  }, [held.order, shown]);
-  const open = useCallback(
-    (row: ScanRow) =>
-      navigation.navigate('Chart', chartRouteOf(row, inOrder.current)),
-    [navigation],
+  const { order, setContact } = useHeldOrder([...shown.keys()], filter);
+  const inOrder = useMemo(
+    () => order.flatMap(symbol => shown.get(symbol) ?? []),
+    [order, shown],
+  );
+  const open = useLatestCallback((row: ScanRow) =>
+    navigation.navigate('Chart', chartRouteOf(row, inOrder)),
+  );
+  const renderRow = useCallback(
+    (row: ScanRow) => (
+      <View style={layouts.ruleAbove}>
+        <LevelRow row={row} onOpen={open} />
+      </View>
+    ),
+    [open],
   );
 
   return (
@@ -87,20 +87,16 @@ export default function LevelsView({ list }: Props): ReactElement {
         )}
       </View>
       <SymbolRows
-        {...held}
         testID="scan"
-        renderItem={({ item: symbol }) => {
-          const row = shown.get(symbol);
-          return (
-            <View style={layouts.ruleAbove}>
-              {row && <LevelRow row={row} onOpen={open} />}
-            </View>
-          );
-        }}
+        data={inOrder}
+        keyExtractor={keyOf}
+        renderRow={renderRow}
+        usualRowHeight={67}
+        setContact={setContact}
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   top: { gap: space.sm, paddingBottom: space.sm },

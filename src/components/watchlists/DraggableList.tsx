@@ -4,7 +4,10 @@ import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { layouts, space } from '../../theme';
 import Card from '../common/Card';
+import Deferred from '../common/Deferred';
 import DragHandle from './DragHandle';
+
+const USUAL_HEIGHT = 52;
 
 type Props<Item> = {
   items: Item[];
@@ -31,8 +34,10 @@ export default function DraggableList<Item>({
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (
         <Card flush style={styles.card}>
-          {renderRow(item, index)}
-          <DragHandle />
+          <Deferred height={USUAL_HEIGHT}>
+            {renderRow(item, index)}
+            <DragHandle />
+          </Deferred>
         </Card>
       )}
       onReorder={({ from, to }) => onMove(items[from], to)}

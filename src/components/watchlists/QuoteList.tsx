@@ -1,13 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ListRenderItem } from '@shopify/flash-list';
-import {
-  useCallback,
-  useLayoutEffect,
-  useReducer,
-  useRef,
-  type ReactElement,
-} from 'react';
+import { useCallback, useReducer, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { WatchList } from '../../../contracts/userData';
 import { useHeldOrder } from '../../hooks/useHeldOrder';
 import { useRemoveSymbol } from '../../hooks/watchlists/useRemoveSymbol';
@@ -24,6 +18,8 @@ type Props = {
   symbols: readonly string[];
   header?: ReactElement;
 };
+
+const keyOf = (symbol: string): string => symbol;
 
 function toggled(open: string[], symbol: string): string[] {
   return open.includes(symbol)
@@ -43,22 +39,15 @@ export default function QuoteList({
   const [expanded, toggle] = useReducer(toggled, []);
   const remove = useRemoveSymbol(id);
 
-  // Read at the tap, so that a new order does not re-render every row.
-  const latestOrder = useRef(order);
-  useLayoutEffect(() => {
-    latestOrder.current = order;
-  }, [order]);
-  const openChart = useCallback(
-    (symbol: string) =>
-      navigation.navigate('Chart', {
-        symbol,
-        sequence: latestOrder.current.map(each => ({ symbol: each })),
-      }),
-    [navigation],
+  const openChart = useLatestCallback((symbol: string) =>
+    navigation.navigate('Chart', {
+      symbol,
+      sequence: order.map(each => ({ symbol: each })),
+    }),
   );
 
-  const renderRow = useCallback<ListRenderItem<string>>(
-    ({ item: symbol }) => (
+  const renderRow = useCallback(
+    (symbol: string) => (
       <WatchRow
         listId={id}
         symbol={symbol}
@@ -80,9 +69,11 @@ export default function QuoteList({
       </View>
       <SymbolRows
         testID="quote-list"
-        order={order}
+        data={order}
+        keyExtractor={keyOf}
+        usualRowHeight={59}
         setContact={setContact}
-        renderItem={renderRow}
+        renderRow={renderRow}
         ListHeaderComponent={header}
         onViewableItemsChanged={followView}
       />

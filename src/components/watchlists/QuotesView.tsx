@@ -1,7 +1,7 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Check from 'lucide-react-native/icons/check';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { WatchList } from '../../../contracts/userData';
 import type { ListSort } from '../../domain/watchlists/sorting';
@@ -25,7 +25,7 @@ const SORTS = [
 
 type Props = { list: WatchList };
 
-export default function QuotesView({ list }: Props): ReactElement {
+export default memo(function QuotesView({ list }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const remove = useRemoveSymbol(list.id);
   const [reordering, setReordering] = useState(false);
@@ -72,7 +72,7 @@ export default function QuotesView({ list }: Props): ReactElement {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   toolbar: { justifyContent: 'space-between' },

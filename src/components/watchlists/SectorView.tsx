@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { WatchList } from '../../../contracts/userData';
 import { groupBySector, type Sector } from '../../domain/watchlists/sectors';
@@ -13,7 +13,7 @@ const NO_SYMBOLS: string[] = [];
 
 type Props = { list: WatchList };
 
-export default function SectorView({ list }: Props): ReactElement {
+export default memo(function SectorView({ list }: Props): ReactElement {
   const sectors = useMemo(
     () => groupBySector(symbolsOf(list), list.watchItems),
     [list],
@@ -44,7 +44,7 @@ export default function SectorView({ list }: Props): ReactElement {
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { paddingTop: space.sm, paddingBottom: space.md },

@@ -1,8 +1,8 @@
 import type { Bar } from '../bar';
+import { hasTime, nextSlice } from '../timeSlice';
 import { findIndicator, type Indicator, type IndicatorId } from './catalogue';
 import { defaultParameters, parametersSchema } from './parameters';
 import { Run } from './run';
-import { hasTime, nextSlice } from './timeSlice';
 import type { IndicatorLines } from './types';
 
 type Options = {

@@ -1,9 +1,10 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { openSocialSignIn } from '../../store/socialLinking';
 import { selectUid } from '../../store/userData/owners';
 import { showToast } from '../../utils/showToast';
 import { useResumeAfterUnlock } from '../lock/useResumeAfterUnlock';
+import { useIsInView } from '../useIsInView';
 import { useAppDispatch, useAppSelector } from '../useStore';
 
 type LinkAccount = { start: () => void; busy: boolean; signedIn: boolean };
@@ -12,7 +13,7 @@ type LinkAccount = { start: () => void; busy: boolean; signedIn: boolean };
 export function useLinkAccount(): LinkAccount {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const inView = useIsFocused();
+  const inView = useIsInView();
   const signedIn = useAppSelector(selectUid) !== null;
   const awaited = useAppSelector(state => state.social.awaitedLink !== null);
   const { mutate, isIdle, isPending } = useMutation({

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
   useInfiniteQuery,
   useMutation,
@@ -16,6 +15,7 @@ import { socialKey } from '../../api/social/queryKeys';
 import { MINUTE } from '../../domain/time';
 import { selectUid } from '../../store/userData/owners';
 import { showToast } from '../../utils/showToast';
+import { useIsInView } from '../useIsInView';
 import { useServices } from '../useRuntime';
 import { useAppSelector } from '../useStore';
 
@@ -72,7 +72,7 @@ export function usePosts(keyword: string): PostFeed {
     getNextPageParam: page => page.next,
     select: joinPages,
     maxPages: MOST_PAGES,
-    enabled: useIsFocused(),
+    enabled: useIsInView(),
     networkMode: 'offlineFirst',
     // A refetch asks for every page again, and would move what is being read.
     staleTime: ({ state }) =>

@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { MINUTE } from '../../domain/time';
+import { useIsInView } from '../useIsInView';
 import { useServices } from '../useRuntime';
 
 /** Empty while there are none to show, whatever the reason. */
@@ -9,7 +9,7 @@ export function useTrends(): string[] {
   const { data = [] } = useQuery({
     queryKey: ['trends'],
     queryFn: social.trends,
-    enabled: useIsFocused(),
+    enabled: useIsInView(),
     staleTime: 5 * MINUTE,
   });
   return data;

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { onlineManager, useQuery } from '@tanstack/react-query';
 import { waitAfter } from '../../api/market/BackOff';
 import type { HistoryRequest } from '../../api/market/HistoryLibrary';
@@ -8,6 +7,7 @@ import {
   reachesBackTo,
   type History,
 } from '../../domain/history';
+import { useIsInView } from '../useIsInView';
 import { useRuntime } from '../useRuntime';
 import { useSetting } from '../useSetting';
 
@@ -46,7 +46,7 @@ export function useHistory(request: HistoryRequest): HistoryState {
       return market.histories.update(request, saved);
     },
     initialData: () => market.histories.inMemory(request),
-    subscribed: useIsFocused(),
+    subscribed: useIsInView(),
     staleTime: ({ state }) => (msLeft(state.data) > 0 ? Infinity : 0),
     refetchInterval: ({ state }) =>
       refreshMs > 0 &&

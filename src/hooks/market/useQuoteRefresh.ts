@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { messageOf } from '../../utils/messageOf';
+import { useIsInView } from '../useIsInView';
 import { useRuntime } from '../useRuntime';
 import { useSetting } from '../useSetting';
 
@@ -28,7 +28,7 @@ export function useQuoteRefresh(symbols: readonly string[]): QuoteRefresh {
         .refreshQuotes(symbols, chosenMs || FIRST_WAIT_MS, signal)
         .then(() => null),
     enabled: symbols.length > 0,
-    subscribed: useIsFocused(),
+    subscribed: useIsInView(),
     refetchInterval: () => market.quoteBackOff.nextDelay(everyMs),
     // A good refresh reaches the rows through the quote book, and leaves the screen alone.
     notifyOnChangeProps: ['status'],

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 import type { WatchList } from '../../../contracts/userData';
 import type { ScanRow } from '../../api/market/Scanner';
@@ -8,9 +8,9 @@ import {
   visitSchema,
   type Visit,
 } from '../../domain/scan/lastSeen';
-import { symbolsOf } from '../../store/userData/selectors';
+import { selectOwnSwings } from '../../store/chartsSlice';
 import { visitKey } from '../../store/userData/savedUserData';
-import { selectOwner } from '../../store/userData/selectors';
+import { selectOwner, symbolsOf } from '../../store/userData/selectors';
 import { useRuntime } from '../useRuntime';
 import { useAppSelector } from '../useStore';
 import { scanTargetOf } from './scanTargets';
@@ -21,7 +21,7 @@ const REMEMBER_EVERY_MS = 3000;
 /** Scans a list against what its rows showed on the last visit, and remembers what they show now. */
 export function useListScan(list: WatchList): Scan {
   const { records, services } = useRuntime();
-  const prefs = useAppSelector(state => state.charts.prefs);
+  const prefs = useDeferredValue(useAppSelector(selectOwnSwings));
   const symbols = symbolsOf(list);
   const { scanRange, scanTrend } = list;
   const key = visitKey(useAppSelector(selectOwner), list.id);

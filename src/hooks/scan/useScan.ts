@@ -1,11 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import {
+  startTransition,
+  useEffect,
   useId,
   useMemo,
   useReducer,
   useState,
-  useSyncExternalStore,
 } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 import { Scanner, type ScanRow } from '../../api/market/Scanner';
@@ -16,6 +16,7 @@ import {
 } from '../../domain/scan/reading';
 import { MINUTE } from '../../domain/time';
 import { useQuoteRefresh, type QuoteRefresh } from '../market/useQuoteRefresh';
+import { useIsInView } from '../useIsInView';
 import { useRuntime } from '../useRuntime';
 
 const PROGRESS_EVERY_MS = 250;
@@ -29,12 +30,16 @@ export type Scan = {
 
 export function useScan(targets: readonly ScanTarget[]): Scan {
   const { market, services } = useRuntime();
-  const inView = useIsFocused();
+  const inView = useIsInView();
   const [scanner] = useState(() => new Scanner(market, services.marketClock));
   const [progress, advance] = useReducer((count: number) => count + 1, 0);
-  const onProgress = useThrottledCallback(advance, PROGRESS_EVERY_MS, {
-    leading: false,
-  });
+  const onProgress = useThrottledCallback(
+    () => startTransition(advance),
+    PROGRESS_EVERY_MS,
+    {
+      leading: false,
+    },
+  );
   const wanted = useMemo(
     () =>
       targets
@@ -59,13 +64,16 @@ export function useScan(targets: readonly ScanTarget[]): Scan {
   const refresh = useQuoteRefresh(
     useMemo(() => targets.map(target => target.symbol), [targets]),
   );
-  const tick = useSyncExternalStore(market.quotes.subscribe, () =>
-    inView ? market.quotes.version : 0,
-  );
+  useEffect(() => {
+    if (inView) {
+      advance();
+      return market.quotes.subscribe(onProgress);
+    }
+  }, [inView, market, onProgress]);
   const rows = useMemo(
     () => byNearness(targets.flatMap(target => scanner.rowOf(target) ?? [])),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- the scanner changes in place
-    [scanner, targets, progress, tick],
+    [scanner, targets, progress],
   );
 
   return { rows, refresh, retry: refetch };

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { ExactSearchReply } from '../../../contracts/market';
@@ -8,6 +7,7 @@ import { MINUTE } from '../../domain/time';
 import { sectorsIn } from '../../domain/watchlists/sectors';
 import { setSectors } from '../../store/userData/edits';
 import { symbolsOf } from '../../store/userData/selectors';
+import { useIsInView } from '../useIsInView';
 import { useServices } from '../useRuntime';
 import { useAppDispatch } from '../useStore';
 
@@ -29,7 +29,7 @@ export function useMissingSectors(list: WatchList): MissingSectors {
     queryFn: ({ signal }) =>
       checker.check(missing, keep, signal).then(() => null),
     enabled: missing.length > 0,
-    subscribed: useIsFocused(),
+    subscribed: useIsInView(),
     refetchInterval: MINUTE,
   });
   return { count: missing.length, loading: isFetching, retry: refetch };

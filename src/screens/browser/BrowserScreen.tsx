@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import AddressField from '../../components/browser/AddressField';
@@ -8,6 +7,7 @@ import Page from '../../components/common/Page';
 import TopBar from '../../components/feed/TopBar';
 import { useBrowsing } from '../../hooks/browser/useBrowsing';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useIsInView } from '../../hooks/useIsInView';
 import { useSetting } from '../../hooks/useSetting';
 import type { TabProps } from '../../navigation/routes';
 
@@ -17,7 +17,7 @@ export default function BrowserScreen({
 }: TabProps<'Browser'>): ReactElement {
   const browsing = useBrowsing();
   const home = useSetting('browserHome');
-  const inView = useIsFocused();
+  const inView = useIsInView();
   const { width, height } = useWindowDimensions();
   const landscape = width > height;
   useBackButton(inView && browsing.canGoBack, browsing.goBack);

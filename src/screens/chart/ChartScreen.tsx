@@ -1,26 +1,26 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import ChartHeader from '../../components/chart/ChartHeader';
 import ChartWorkspace from '../../components/chart/ChartWorkspace';
 import QuoteHeader from '../../components/chart/QuoteHeader';
 import RangeTabs from '../../components/chart/RangeTabs';
 import SequenceBar from '../../components/chart/SequenceBar';
 import Card from '../../components/common/Card';
-import Header from '../../components/common/Header';
+import Deferred from '../../components/common/Deferred';
 import Page from '../../components/common/Page';
 import Section from '../../components/common/Section';
-import NoteButton from '../../components/notes/NoteButton';
 import NoteCard from '../../components/notes/NoteCard';
-import FreshnessBanner from '../../components/quotes/FreshnessBanner';
+import LiveQuote from '../../components/quotes/LiveQuote';
 import QuoteFigures from '../../components/quotes/QuoteFigures';
-import AddToListButton from '../../components/watchlists/AddToListButton';
+import type { Span } from '../../domain/ranges';
 import { AS_SAVED } from '../../hooks/chart/useChartPrefs';
 import { useMainChart } from '../../hooks/chart/useMainChart';
-import { useQuote } from '../../hooks/market/useQuote';
-import { useQuoteRefresh } from '../../hooks/market/useQuoteRefresh';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { prefsChosen, type ChartPrefs } from '../../store/chartsSlice';
 import { symbolViewed } from '../../store/recentsSlice';
+import { TAP_TARGET } from '../../theme';
 
 export default function ChartScreen({
   navigation,
@@ -30,8 +30,6 @@ export default function ChartScreen({
   const { symbol } = target;
   const dispatch = useAppDispatch();
   const chart = useMainChart(target);
-  const refresh = useQuoteRefresh([symbol]);
-  const name = useQuote(symbol).quote?.name;
 
   const exists = chart.series !== null;
   useEffect(() => {
@@ -40,39 +38,43 @@ export default function ChartScreen({
     }
   }, [dispatch, exists, symbol]);
 
-  function choose(changes: Partial<ChartPrefs>): void {
+  const choose = useLatestCallback((changes: Partial<ChartPrefs>) => {
     dispatch(prefsChosen({ symbol, prefs: { ...chart.prefs, ...changes } }));
     if (target.range ?? target.trend ?? target.from) {
       navigation.setParams(AS_SAVED);
     }
-  }
+  });
+  const setRange = useLatestCallback((span: Span) => choose({ span }));
+  const openCalendar = useLatestCallback(() =>
+    navigation.navigate('CalendarRange', target),
+  );
 
   return (
     <Page
-      header={
-        <Header title={symbol} subtitle={name ?? undefined}>
-          <NoteButton symbol={symbol} />
-          <AddToListButton symbol={symbol} />
-        </Header>
-      }
+      urgent
+      header={<ChartHeader symbol={symbol} />}
       footer={
         sequence.length > 1 && (
-          <SequenceBar
-            symbol={symbol}
-            sequence={sequence}
-            onStep={next => navigation.setParams({ ...AS_SAVED, ...next })}
-          />
+          <Deferred>
+            <SequenceBar
+              symbol={symbol}
+              sequence={sequence}
+              onStep={next => navigation.setParams({ ...AS_SAVED, ...next })}
+            />
+          </Deferred>
         )
       }
     >
-      <FreshnessBanner refresh={refresh} />
+      <LiveQuote symbol={symbol} />
       <View>
         <QuoteHeader symbol={symbol} />
-        <RangeTabs
-          span={chart.prefs.span}
-          onChange={span => choose({ span })}
-          onCalendar={() => navigation.navigate('CalendarRange', target)}
-        />
+        <Deferred height={TAP_TARGET}>
+          <RangeTabs
+            span={chart.prefs.span}
+            onChange={setRange}
+            onCalendar={openCalendar}
+          />
+        </Deferred>
       </View>
       <ChartWorkspace
         symbol={symbol}

@@ -6,9 +6,8 @@ import FullScreenBar from '../../components/chart/fullscreen/FullScreenBar';
 import ZoomableChart from '../../components/chart/fullscreen/ZoomableChart';
 import SwingCaption from '../../components/chart/SwingCaption';
 import Page from '../../components/common/Page';
-import FreshnessBanner from '../../components/quotes/FreshnessBanner';
+import LiveQuote from '../../components/quotes/LiveQuote';
 import { useMainChart } from '../../hooks/chart/useMainChart';
-import { useQuoteRefresh } from '../../hooks/market/useQuoteRefresh';
 import type { ScreenProps } from '../../navigation/routes';
 import { layouts } from '../../theme';
 
@@ -17,7 +16,6 @@ export default function FullScreenChartScreen({
 }: ScreenProps<'FullScreenChart'>): ReactElement {
   const { symbol } = route.params;
   const chart = useMainChart(route.params);
-  const refresh = useQuoteRefresh([symbol]);
 
   if (!chart.content) {
     return (
@@ -32,7 +30,7 @@ export default function FullScreenChartScreen({
       <View style={layouts.margins}>
         <SwingCaption swing={chart.content.swing} />
         <BarsCaption state={chart} />
-        <FreshnessBanner refresh={refresh} />
+        <LiveQuote symbol={symbol} />
       </View>
     </Page>
   );

@@ -1,4 +1,11 @@
-import { useRef, useState, type ReactElement } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useDeferredValue,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { LIMITS } from '../../../contracts/limits';
 import type { Listing } from '../../../contracts/market';
@@ -20,16 +27,18 @@ export default function HomeScreen({
 }: TabProps<'Home'>): ReactElement {
   const [text, setText] = useState('');
   const field = useRef<TextInput>(null);
-  const recents = useAppSelector(state => state.recents);
+  const recents = useDeferredValue(useAppSelector(state => state.recents));
+  const focusField = useCallback(() => field.current?.focus(), []);
 
   function openChart({ symbol }: Listing): void {
     Keyboard.dismiss();
     navigation.navigate('Chart', { symbol });
-    setText('');
+    startTransition(() => setText(''));
   }
 
   return (
     <Page
+      urgent
       header={
         <View style={[layouts.row, styles.top]}>
           <AccountButton />
@@ -53,10 +62,7 @@ export default function HomeScreen({
         <NoteConflictNotice />
         <MarketBar alongWith={recents} />
         <AtALevel />
-        <RecentSymbols
-          symbols={recents}
-          onSearch={() => field.current?.focus()}
-        />
+        <RecentSymbols symbols={recents} onSearch={focusField} />
       </View>
     </Page>
   );

@@ -5,10 +5,13 @@ import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Indicator } from '../../../domain/indicators';
 import { searchIndicators } from '../../../domain/indicators/search';
-import { colors, layouts, space } from '../../../theme';
+import { colors, DRAW_AHEAD, layouts, space } from '../../../theme';
+import Deferred from '../../common/Deferred';
 import EmptyState from '../../common/EmptyState';
 import MenuRow from '../../common/MenuRow';
 import PillField from '../../common/PillField';
+
+const ROW_HEIGHT = 53;
 
 type Props = {
   chosenIds: string[];
@@ -23,11 +26,10 @@ export default function IndicatorSearch({
   header,
 }: Props): ReactElement {
   const [text, setText] = useState('');
-  const wanted = useDeferredValue<string | null>(text, null);
-  const found = useMemo(
-    () => (wanted === null ? [] : searchIndicators(wanted)),
-    [wanted],
-  );
+  const wanted = useDeferredValue(text);
+  const found = useMemo(() => searchIndicators(wanted), [wanted]);
+  // A new search, or a new choice, starts from the top.
+  const listKey = useDeferredValue(`${text} ${chosenIds}`);
 
   return (
     <View style={[layouts.fill, layouts.margins, styles.search]}>
@@ -37,8 +39,8 @@ export default function IndicatorSearch({
         onChangeText={setText}
       />
       <FlashList
-        // A new search, or a new choice, starts from the top.
-        key={`${wanted} ${chosenIds}`}
+        key={listKey}
+        drawDistance={DRAW_AHEAD}
         data={found}
         keyExtractor={indicator => indicator.id}
         keyboardShouldPersistTaps="handled"
@@ -54,20 +56,22 @@ export default function IndicatorSearch({
         renderItem={({ item }) => {
           const Mark = chosenIds.includes(item.id) ? Check : Plus;
           return (
-            <MenuRow
-              label={item.name}
-              detail={`${item.abbreviation} · ${item.place === 'pane' ? 'Below the price' : 'On the price'}`}
-              trailing={
-                <Mark
-                  size={18}
-                  color={Mark === Check ? colors.gold : colors.faint}
-                />
-              }
-              onPress={() => {
-                setText('');
-                onPick(item);
-              }}
-            />
+            <Deferred height={ROW_HEIGHT}>
+              <MenuRow
+                label={item.name}
+                detail={`${item.abbreviation} · ${item.place === 'pane' ? 'Below the price' : 'On the price'}`}
+                trailing={
+                  <Mark
+                    size={18}
+                    color={Mark === Check ? colors.gold : colors.faint}
+                  />
+                }
+                onPress={() => {
+                  setText('');
+                  onPick(item);
+                }}
+              />
+            </Deferred>
           );
         }}
       />

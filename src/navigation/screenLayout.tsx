@@ -1,0 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue, type ReactElement } from 'react';
+import { InViewContext } from '../hooks/useIsInView';
+
+type Props = { children: ReactElement };
+
+function InViewProvider({ children }: Props): ReactElement {
+  return (
+    <InViewContext value={useDeferredValue(useIsFocused())}>
+      {children}
+    </InViewContext>
+  );
+}
+
+export function screenLayout({ children }: Props): ReactElement {
+  return <InViewProvider>{children}</InViewProvider>;
+}
