@@ -5,22 +5,24 @@ declare function requestIdleCallback(work: () => void): unknown;
 const START_AFTER_MS = 500;
 
 // Nearly every visit needs these. Firestore, the chat and the calendar wait until they are used.
-const LIBRARIES: (() => unknown)[] = [
-  () => require('react-native-reanimated'),
-  () => require('react-native-gesture-handler').GestureDetector,
-  () => require('@shopify/flash-list'),
-  () => require('react-native-reorderable-list'),
+const MODULES: (() => unknown)[] = [
+  () => require('../screens/chart/ChartScreen'),
+  () => require('react-native-reanimated').default.View,
+  () => require('react-native-gesture-handler').usePanGesture,
+  () => require('@shopify/flash-list').FlashList,
+  () => require('../screens/watchlists/WatchListsScreen'),
+  () => require('../screens/watchlists/WatchListScreen'),
   () => require('react-hook-form'),
   () => require('@hookform/resolvers/zod'),
   () => require('../domain/indicators').INDICATORS,
 ];
 
-/** Loads code in idle moments, one library at a time, so that no first tap waits for it. */
+/** Loads code in idle moments, a piece at a time, so that no first tap waits for it. */
 export function loadAhead(): void {
   const loadFrom = (index: number): unknown =>
-    index < LIBRARIES.length &&
+    index < MODULES.length &&
     requestIdleCallback(() => {
-      LIBRARIES[index]();
+      MODULES[index]();
       loadFrom(index + 1);
     });
   setTimeout(() => loadFrom(0), START_AFTER_MS);

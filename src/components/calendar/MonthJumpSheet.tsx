@@ -2,6 +2,8 @@ import { range } from 'd3-array';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { calendarDay } from '../../domain/time';
+import { TAP_TARGET } from '../../theme';
+import Deferred from '../common/Deferred';
 import Sheet from '../common/Sheet';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
@@ -36,13 +38,15 @@ export default function MonthJumpSheet({
 
   return (
     <Sheet title={year ? `Month in ${year}` : 'Year'} onClose={onClose}>
-      <View style={styles.grid}>
-        {cells.map(({ label, onPress }) => (
-          <Touchable key={label} onPress={onPress} style={styles.cell}>
-            <Text variant="strong">{label}</Text>
-          </Touchable>
-        ))}
-      </View>
+      <Deferred height={Math.ceil(cells.length / 4) * TAP_TARGET}>
+        <View style={styles.grid}>
+          {cells.map(({ label, onPress }) => (
+            <Touchable key={label} onPress={onPress} style={styles.cell}>
+              <Text variant="strong">{label}</Text>
+            </Touchable>
+          ))}
+        </View>
+      </Deferred>
     </Sheet>
   );
 }

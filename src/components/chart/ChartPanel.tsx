@@ -7,6 +7,7 @@ import type { HandleDrag } from '../../hooks/chart/useHandleDrag';
 import type { MainChart } from '../../hooks/chart/useMainChart';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { colors, corner } from '../../theme';
+import Deferred from '../common/Deferred';
 import ChartPlaceholder from './ChartPlaceholder';
 import type { ChartLayout } from './drawing/useChartLayout';
 import PriceChart from './PriceChart';
@@ -43,14 +44,15 @@ export default function ChartPanel({
         (['low', 'high'] as const).map(end => {
           const { x, y } = pointOf(plot, ownSwing, end);
           return (
-            <SwingHandle
-              key={end}
-              end={end}
-              x={clamp(x, 0, plot.timeline.width)}
-              y={y}
-              onDrag={to => drag.move(end, plot.timeline, to)}
-              onDrop={drag.drop}
-            />
+            <Deferred key={end}>
+              <SwingHandle
+                end={end}
+                x={clamp(x, 0, plot.timeline.width)}
+                y={y}
+                onDrag={to => drag.move(end, plot.timeline, to)}
+                onDrop={drag.drop}
+              />
+            </Deferred>
           );
         })}
     </>

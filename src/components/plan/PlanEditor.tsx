@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useDeferredValue, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { extensionsOf, moveOf, retracementsOf } from '../../domain/fibonacci';
 import type { Swing } from '../../domain/swing';
@@ -57,12 +57,10 @@ export default function PlanEditor({
   const { errors, isSubmitted } = formState;
   const values = watch();
   const complete = planFormSchema.safeParse(values).data;
-  // The sheet opens first, and its 27 chips follow.
-  const withChips = useDeferredValue(true, false);
-  const levels =
-    swing && withChips
-      ? [...retracementsOf(moveOf(swing)), ...extensionsOf(moveOf(swing))]
-      : [];
+
+  const levels = swing
+    ? [...retracementsOf(moveOf(swing)), ...extensionsOf(moveOf(swing))]
+    : [];
 
   function change(name: keyof PlanForm, value: string): void {
     setValue(name, value);

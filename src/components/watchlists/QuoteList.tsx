@@ -1,5 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useReducer, type ReactElement } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useReducer,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import type { WatchList } from '../../../contracts/userData';
@@ -28,10 +33,12 @@ function toggled(open: string[], symbol: string): string[] {
 }
 
 export default function QuoteList({
-  list: { id, sort, watchItems },
+  list,
   symbols,
   header,
 }: Props): ReactElement {
+  const { id, watchItems } = list;
+  const sort = useDeferredValue(list.sort);
   const navigation = useNavigation();
   const { order, setContact } = useHeldOrder(useSorted(symbols, sort), sort);
   const { refresh, followView } = useRowRefresh(symbols, order, sort);
