@@ -10,11 +10,20 @@ import {
   type History,
 } from '../../domain/history';
 import { exchangeDate } from '../../domain/time';
+import { nextSlice } from '../../domain/timeSlice';
 import { RequestError } from '../RequestError';
 import type { MarketData } from './MarketData';
 import type { PriceCache } from './PriceCache';
 
 const BARS_IN_MEMORY = 20_000;
+const LONG_HISTORY = 2000;
+
+/** Decades of bars take long enough at each step to be felt, so the screen gets a turn between. */
+function pauseIfLong({
+  length,
+}: readonly unknown[]): Promise<void> | undefined {
+  return length > LONG_HISTORY ? nextSlice() : undefined;
+}
 
 export type HistoryRequest = {
   symbol: string;
@@ -96,10 +105,13 @@ export class HistoryLibrary {
     interval,
     from,
   }: HistoryRequest): Promise<History> {
-    return historyFromReply(
-      await this.marketData.bars({ symbol, interval, from: from ?? undefined }),
-      from,
-    );
+    const reply = await this.marketData.bars({
+      symbol,
+      interval,
+      from: from ?? undefined,
+    });
+    await pauseIfLong(reply.bars.time);
+    return historyFromReply(reply, from);
   }
 
   private keep(
@@ -114,7 +126,14 @@ export class HistoryLibrary {
       !reachesBackTo(history, rival.from);
     if (!longerArrivedMeanwhile) {
       this.recent.set(keyOf(request), history);
-      this.cache.write(keyOf(request), toSavedHistory(history));
+      this.save(keyOf(request), history);
     }
+  }
+
+  private async save(key: string, history: History): Promise<void> {
+    await pauseIfLong(history.bars);
+    const saved = toSavedHistory(history);
+    await pauseIfLong(history.bars);
+    await this.cache.write(key, saved);
   }
 }

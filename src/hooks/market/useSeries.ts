@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import type { Handles } from '../../domain/handles';
 import { msUntilOutdated, reachesBackTo } from '../../domain/history';
 import {
@@ -39,7 +39,10 @@ export function useSeries(
     interval: intervalOf(span),
     from,
   });
-  const latest = useQuote(symbol);
+  const entry = useQuote(symbol);
+  // A tick redraws every chart on the screen, so it does so in slices.
+  const deferred = useDeferredValue(entry);
+  const latest = deferred.quote?.symbol === symbol ? deferred : entry;
 
   const usable =
     history && reachesBackTo(history, dateHolding(history.from, handleTimes))

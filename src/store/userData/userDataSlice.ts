@@ -1,4 +1,9 @@
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  freeze,
+  original,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { profileSchema } from '../../../contracts/userData';
 import type { CloudChanges } from '../../api/cloud/CloudData';
@@ -50,7 +55,9 @@ export const userDataSlice = createSlice({
   name: 'userData',
   initialState: EMPTY_GUEST,
   reducers: {
-    opened: (_state, { payload }: PayloadAction<UserDataState>) => payload,
+    // Frozen at the top, it spares Immer a walk through every item at launch.
+    opened: (_state, { payload }: PayloadAction<UserDataState>) =>
+      freeze(payload),
     edited({ owner, documents }, { payload: { key, content } }: Change) {
       if (owner === null && isTombstone(content)) {
         delete documents[key];
