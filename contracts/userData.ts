@@ -39,7 +39,7 @@ export const watchListSchema = z.object({
   /** With `own`, each symbol follows whichever of its extremes came last. */
   scanTrend: z.enum(['up', 'down', 'own']),
   watchItems: z.record(z.string(), watchItemSchema),
-  /** Removal marks: when each symbol was taken off the list. */
+  /** Removal marks: when each symbol was last taken off the list. */
   removedItems: z.record(z.string(), stamp),
   /** Marks up to this stamp may have been dropped. */
   forgottenAt: stamp,

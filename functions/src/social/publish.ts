@@ -15,6 +15,7 @@ const MOST_PER_PAGE = 40;
 /** What is left of a text whichever way a server has formatted it. */
 function essenceOf(text: string): string {
   return text
+    .replace(/<\/?[a-z][^<>]*>/gi, '')
     .replace(/(@[\w.-]+)@[\w.-]+/g, '$1')
     .replace(/[\s\p{P}`~]/gu, '')
     .toLowerCase();

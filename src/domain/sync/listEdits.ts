@@ -49,12 +49,11 @@ export function withItems(
     return list;
   }
   const watchItems = { ...list.watchItems };
-  const removedItems = { ...list.removedItems };
+
   for (const [symbol, item] of fresh) {
     watchItems[symbol] ??= { ...item, updatedAt: stamp };
-    delete removedItems[symbol];
   }
-  return { ...list, watchItems, removedItems, updatedAt: stamp };
+  return { ...list, watchItems, updatedAt: stamp };
 }
 
 export function withListings(

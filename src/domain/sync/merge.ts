@@ -60,7 +60,9 @@ function mergeLists(
     );
     if (item && item.updatedAt > removedAt) {
       merged.watchItems[symbol] = item;
-    } else {
+    }
+    // The mark stays, since a free account may have no room for the item that beat it.
+    if (removedAt > 0) {
       merged.removedItems[symbol] = removedAt;
     }
   }

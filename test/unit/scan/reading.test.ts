@@ -35,8 +35,8 @@ test.each([
     ['near', 'golden'],
   ],
   [[100, 200, 138.2], 'own', '62% retraced, at 0.618', ['near', 'golden']],
-  [[200, 100, 110], 'own', '10% retraced, 10.0% above 0', []],
-  [[100, 200, 90], 'up', '110% retraced, 10.0% below 1', ['broken']],
+  [[200, 100, 110], 'own', '10% retraced, 10.0% above level 0', []],
+  [[100, 200, 90], 'up', '110% retraced, 10.0% below level 1', ['broken']],
 ])('%j, trend %s, reads "%s"', (prices, trend, words, filters) => {
   const reading = read(prices, trend);
   expect(describeStanding(reading.standing)).toBe(words);

@@ -12,9 +12,18 @@ import { createMemoryStorage } from '../../fakes/memoryStorage';
 import { startLocalMarket } from '../market/localMarket';
 import { createMarket } from '../prices/createMarket';
 
-async function scan(market, symbols, { trend = 'own', now = NOW } = {}) {
+async function scan(
+  market,
+  symbols,
+  { trend = 'own', now = NOW, handles } = {},
+) {
   const scanner = new Scanner(market, () => now);
-  const targets = symbols.map(symbol => ({ symbol, range: '6M', trend }));
+  const targets = symbols.map(symbol => ({
+    symbol,
+    range: '6M',
+    trend,
+    handles,
+  }));
   await scanner.load(targets, new AbortController().signal, () => {});
   return targets.map(target => scanner.rowOf(target));
 }
@@ -65,6 +74,27 @@ test('a second scan on the same day fetches nothing, even after a restart', asyn
   const rows = await scan(createMarket(fake, storage), ['A', 'B']);
   expect(rows.map(row => row.reading.standing.retraced)).toEqual([0.6, 0.6]);
   expect(fake.bars).toHaveBeenCalledTimes(2);
+});
+
+test('what an earlier scan saved serves neither a new swing nor a new day', async () => {
+  const bars = dailyBars([100, 120, 130, 150, 200, 180, 170]);
+  const [fake, storage] = [
+    createFakeMarketData({ A: bars }),
+    createMemoryStorage(),
+  ];
+  const scanAfterRestart = async options => {
+    await new Promise(setImmediate);
+    return (await scan(createMarket(fake, storage), ['A'], options))[0].reading;
+  };
+  await scanAfterRestart();
+  const handles = { low: bars[2].time, high: bars[4].time };
+  expect((await scanAfterRestart({ handles })).swing.lowBar.low).toBe(130);
+
+  fake.now = NOW + DAY;
+  fake.histories.A = [...bars, ...dailyBars([250], '2026-03-12')];
+  expect((await scanAfterRestart({ now: fake.now })).swing.highBar.high).toBe(
+    250,
+  );
 });
 
 test('symbols that fail are marked, and the rest are read', async () => {

@@ -34,6 +34,18 @@ async function checkHistory(steps, startsFull, delays) {
   expect(jest.getTimerCount()).toBe(0);
 }
 
+test('a symbol that one phone removed and another has no room for starts no endless run of writes', () =>
+  checkHistory(
+    [
+      { kind: 'addSymbols', phone: 1, n: 13, waitMs: 0 },
+      { kind: 'removeSymbol', phone: 1, n: 0, waitMs: 400 },
+      { kind: 'addSymbols', phone: 0, n: 13, waitMs: 0 },
+      { kind: 'addSymbols', phone: 1, n: 447, waitMs: 0 },
+    ],
+    false,
+    [5, 5, 5, 5, 900, 5, 5],
+  ));
+
 test(
   'three phones converge and lose nothing through outages, restarts and wrong clocks',
   () =>

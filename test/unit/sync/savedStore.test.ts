@@ -1,0 +1,59 @@
+import { visitSchema } from '../../../src/domain/scan/lastSeen';
+import { selectChartPrefs, selectPlan } from '../../../src/store/chartsSlice';
+import { selectThread } from '../../../src/store/messages/messagesSlice';
+import { DeviceRecords } from '../../../src/store/persistence/DeviceRecords';
+import { selectIsFullVersion } from '../../../src/store/purchaseSlice';
+import { selectDrafts } from '../../../src/store/socialSlice';
+import { selectWaitingEdits } from '../../../src/store/sync/selectors';
+import { visitKey } from '../../../src/store/userData/savedUserData';
+import {
+  selectLists,
+  selectOwner,
+  selectSettings,
+} from '../../../src/store/userData/selectors';
+import { createFakeCloud } from '../../fakes/cloudData';
+import { createMemoryStorage } from '../../fakes/memoryStorage';
+import format1 from '../../fixtures/device-store-1.json';
+import { launchPhone, noteOn, symbolsIn } from '../../support/phone';
+
+// The fixture is what the app itself saved. Never edit it: a new format adds another.
+test('a store in format 1 opens whole', async () => {
+  const storage = createMemoryStorage(format1);
+  const phone = await launchPhone(createFakeCloud(), {
+    storage,
+    online: false,
+  });
+  const { select } = phone;
+  const [list] = select(selectLists);
+
+  expect(phone.health().setAside).toBe(0);
+  expect(list.name).toBe('Tech');
+  expect(symbolsIn(phone, list.id).join(' ')).toBe(
+    'RUNG MSFT BRK-B VOD.L AAPL NVDA AMD INTC ORCL SPY',
+  );
+  expect(Object.keys(list.removedItems)).toEqual(['CRM']);
+  expect(noteOn(phone, 'MSFT')).toBe('Wait for 0.618 — “patience” 📈');
+  expect(noteOn(phone, 'RUNG')).toBe('Written offline');
+  expect(select(selectSettings).decimals).toBe(4);
+  expect(select(selectWaitingEdits)).toBe(2);
+  expect(select(selectIsFullVersion)).toBe(true);
+  expect(select(selectChartPrefs, 'RUNG')).toMatchObject({
+    span: '1Y',
+    handles: { '1d': { low: Date.parse('2026-03-06') } },
+  });
+  expect(select(selectPlan, 'RUNG')).toMatchObject({ entry: 138.2, risk: 250 });
+  expect(select(selectDrafts)).toMatchObject([{ text: '$MSFT holds 0.618' }]);
+  expect(select(selectThread).messages).toHaveLength(2);
+  expect(select(state => state)).toMatchObject({
+    recents: ['RUNG'],
+    messageDrafts: { [select(selectOwner)]: 'Thank' },
+    charts: { options: { indicators: [{ id: 'rsi', parameters: [14] }] } },
+  });
+
+  const key = visitKey(select(selectOwner), list.id);
+  const visits = await new DeviceRecords(storage).read(
+    [key],
+    () => visitSchema,
+  );
+  expect(visits[key].latest.RUNG.price).toBe(170);
+});
