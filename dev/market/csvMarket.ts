@@ -1,13 +1,13 @@
-import { readFileSync, readdirSync } from 'node:fs';
-import { join } from 'node:path';
 import { groups } from 'd3-array';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import Papa from 'papaparse';
+import type { Bar } from '../../contracts/bar';
 import type { Interval } from '../../contracts/market';
 import { exchangeSuffixOf, normalizeSymbol } from '../../contracts/symbol';
 import {
   INTRADAY_BAR_MS,
   mergeBars,
-  type Bar,
 } from '../../functions/src/market/bars/bar';
 import { DAY_MS, type Day } from '../../functions/src/market/clock/days';
 import { exchangeOf } from '../../functions/src/market/clock/exchanges';

@@ -1,4 +1,4 @@
-import type { Bar } from '../../functions/src/market/bars/bar';
+import type { Bar } from '../../contracts/bar';
 import type { Day } from '../../functions/src/market/clock/days';
 
 export type Instrument = {

@@ -1,5 +1,5 @@
+import type { Bar } from '../../contracts/bar';
 import type { Trend } from '../../contracts/chart';
-import type { Bar } from './bar';
 import { indexAtTime, indexOfTime, type BarWindow } from './ranges';
 import { findSwing, swingBetween, type Swing, type SwingEnd } from './swing';
 

@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import { barsFromColumns, barsToColumns, type Bar } from '../../contracts/bar';
 import {
   barsReplySchema,
   type BarsReply,
   type Quote,
 } from '../../contracts/market';
-import { barsFromColumns, barsToColumns, type Bar } from './bar';
 import { DAY, exchangeDate, wallTime } from './time';
 
 const INTRADAY_FRESH_MS = 20_000;

@@ -1,7 +1,7 @@
 import { bisector } from 'd3-array';
+import type { Bar } from '../../contracts/bar';
 import type { Range } from '../../contracts/chart';
 import type { Interval } from '../../contracts/market';
-import type { Bar } from './bar';
 import {
   calendarDay,
   DAY,

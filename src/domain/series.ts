@@ -1,5 +1,5 @@
+import type { Bar } from '../../contracts/bar';
 import type { Quote } from '../../contracts/market';
-import type { Bar } from './bar';
 import { reachesBackTo, withQuote, type History } from './history';
 import { regularPrice } from './quote';
 import {

@@ -1,5 +1,5 @@
+import type { Bar } from '../../contracts/bar';
 import type { Trend } from '../../contracts/chart';
-import type { Bar } from './bar';
 import type { BarWindow } from './ranges';
 
 export type SwingEnd = 'low' | 'high';

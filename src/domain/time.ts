@@ -1,6 +1,6 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc';
-import type { Bar } from './bar';
+import type { Bar } from '../../contracts/bar';
 
 dayjs.extend(utc);
 

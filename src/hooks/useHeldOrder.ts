@@ -9,7 +9,7 @@ const LINGER_MS = 700;
 type Contact = 'touch' | 'scroll' | 'swipe';
 export type SetContact = (contact: Contact, down: boolean) => void;
 
-export type HeldOrder = { order: readonly string[]; setContact: SetContact };
+type HeldOrder = { order: readonly string[]; setContact: SetContact };
 
 /** Follows `sorted`, except while a finger is on the rows. A new `sortName` always applies. */
 export function useHeldOrder(

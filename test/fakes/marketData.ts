@@ -1,5 +1,5 @@
 import { RequestError } from '../../src/api/RequestError';
-import { barsToColumns } from '../../src/domain/bar';
+import { barsToColumns } from '../../contracts/bar';
 import { DAY } from '../../src/domain/time';
 
 /** A Wednesday, in regular hours. */

@@ -155,7 +155,15 @@ export async function play(steps, world) {
         ...facts,
         index,
         author,
-        isGuest,
+        // Rewording what a guest wrote leaves it the guest's.
+        isGuest:
+          isGuest ||
+          accepted.some(
+            earlier =>
+              earlier.isGuest &&
+              earlier.value &&
+              earlier.value === facts.replaced,
+          ),
         deletes: 'deleted' in content,
         stamp: content.updatedAt,
         time: Date.now(),

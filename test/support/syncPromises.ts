@@ -37,7 +37,7 @@ export function expectConverged(phones, cloudContents) {
 
 /** Whether `rival` may count as the later edit. One that `edit`'s author had seen never does. */
 function mayBeat(rival, edit) {
-  if (rival.author === edit.author) {
+  if (rival.index > edit.index || rival.author === edit.author) {
     return rival.index > edit.index;
   }
   if (edit.replaced !== undefined && rival.value === edit.replaced) {

@@ -1,5 +1,5 @@
 import { bisectLeft, bisectRight, range } from 'd3-array';
-import type { Bar } from '../../../functions/src/market/bars/bar';
+import type { Bar } from '../../../contracts/bar';
 import {
   DAY_MS,
   dayFromIso,

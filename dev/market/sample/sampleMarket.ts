@@ -1,5 +1,6 @@
 import { bisectLeft, bisectRight, range } from 'd3-array';
-import { mergeBars, type Bar } from '../../../functions/src/market/bars/bar';
+import type { Bar } from '../../../contracts/bar';
+import { mergeBars } from '../../../functions/src/market/bars/bar';
 import { DAY_MS, type Day } from '../../../functions/src/market/clock/days';
 import { exchangeOf } from '../../../functions/src/market/clock/exchanges';
 import {

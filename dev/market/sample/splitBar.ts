@@ -1,8 +1,6 @@
 import { cumsum, maxIndex, minIndex, pairs } from 'd3-array';
-import {
-  INTRADAY_BAR_MS,
-  type Bar,
-} from '../../../functions/src/market/bars/bar';
+import type { Bar } from '../../../contracts/bar';
+import { INTRADAY_BAR_MS } from '../../../functions/src/market/bars/bar';
 import { roundPrice } from './prices';
 import type { Random } from './random';
 

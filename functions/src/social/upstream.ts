@@ -17,7 +17,7 @@ export type Connection = { url: string; signal: AbortSignal; token?: string };
 type Clients = { rest: mastodon.rest.Client; oauth: mastodon.oauth.Client };
 
 /** The social server understood the request, and said no. */
-export class Denial extends Refusal {
+class Denial extends Refusal {
   readonly status: number;
 
   constructor(status: number, code: FailureCode, message: string) {

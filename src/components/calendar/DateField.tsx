@@ -8,7 +8,8 @@ import Touchable from '../common/Touchable';
 type Props = {
   label: string;
   date?: string;
-  /** Whether the next day tapped goes here. */ active: boolean;
+  /** Whether the next day tapped goes here. */
+  active: boolean;
   onPress: () => void;
 };
 

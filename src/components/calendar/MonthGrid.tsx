@@ -11,7 +11,8 @@ const THEME = { calendarBackground: colors.card, weekVerticalMargin: 1 };
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
 type Props = {
-  /** YYYY-MM */ month: string;
+  /** YYYY-MM */
+  month: string;
   dates: Partial<DateSpan>;
   today: string;
   onPick: (date: string) => void;

@@ -16,7 +16,8 @@ import SwingHandle from './SwingHandle';
 type Props = {
   chart: MainChart;
   drag: HandleDrag;
-  /** The swing under the handles, if they show. */ ownSwing: Swing | null;
+  /** The swing under the handles, if they show. */
+  ownSwing: Swing | null;
   onOpen: () => void;
 };
 

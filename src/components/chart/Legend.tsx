@@ -10,7 +10,8 @@ import Text from '../common/Text';
 
 type Props = {
   content: ChartContent;
-  /** The bar to read; the last one by default. */ index?: number;
+  /** The bar to read; the last one by default. */
+  index?: number;
 };
 
 export default function Legend({

@@ -9,7 +9,8 @@ const NARROW = 360;
 type Props = {
   symbol: string;
   name?: string | null;
-  /** Shown after the symbol. */ mark?: ReactNode;
+  /** Shown after the symbol. */
+  mark?: ReactNode;
 };
 
 /** A round badge, and the symbol over its name. */

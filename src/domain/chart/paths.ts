@@ -1,5 +1,5 @@
+import type { Bar } from '../../../contracts/bar';
 import type { ChartType } from '../../../contracts/chart';
-import type { Bar } from '../bar';
 import type { Scale } from './scale';
 import type { Timeline } from './timeline';
 import { clamp } from './viewport';

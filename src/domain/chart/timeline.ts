@@ -1,4 +1,4 @@
-import type { Bar } from '../bar';
+import type { Bar } from '../../../contracts/bar';
 import type { BarWindow } from '../ranges';
 import { clamp, type Viewport } from './viewport';
 

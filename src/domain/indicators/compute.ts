@@ -1,4 +1,4 @@
-import type { Bar } from '../bar';
+import type { Bar } from '../../../contracts/bar';
 import { hasTime, nextSlice } from '../timeSlice';
 import { findIndicator, type Indicator, type IndicatorId } from './catalogue';
 import { defaultParameters, parametersSchema } from './parameters';

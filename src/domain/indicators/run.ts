@@ -1,4 +1,4 @@
-import type { Bar } from '../bar';
+import type { Bar } from '../../../contracts/bar';
 import type { Series } from './series';
 import type { IndicatorLines } from './types';
 

@@ -1,4 +1,4 @@
-import type { Bar } from '../bar';
+import type { Bar } from '../../../contracts/bar';
 
 /** One bar being fed. `replace` says that it takes the place of the last one. */
 export type Step = { bar: Bar; index: number; replace: boolean };

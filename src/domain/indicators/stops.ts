@@ -1,5 +1,5 @@
 import { getMedianPrice } from 'trading-signals';
-import type { Bar } from '../bar';
+import type { Bar } from '../../../contracts/bar';
 import { atr } from './parts';
 import { map, recurrence, type Series } from './series';
 

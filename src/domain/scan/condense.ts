@@ -1,4 +1,4 @@
-import type { Bar } from '../bar';
+import type { Bar } from '../../../contracts/bar';
 import { indexOfTime, type BarWindow } from '../ranges';
 import { extremeIndex } from '../swing';
 

@@ -35,10 +35,7 @@ export type Reading = {
   events: LevelEvents;
 };
 
-export function standingOf(
-  swing: Swing | null,
-  price: number,
-): Standing | null {
+function standingOf(swing: Swing | null, price: number): Standing | null {
   const nearest = nearestLevel(levelsOf(swing), price);
   if (!swing || !nearest) {
     return null;

@@ -70,7 +70,10 @@ function withStampsUpTo(content: Content, latest: number): Content {
   if (isList(capped)) {
     capped.createdAt = cap(capped.createdAt);
     capped.forgottenAt = cap(capped.forgottenAt);
-    capped.removedItems = mapValues(capped.removedItems, cap);
+    // A symbol that was put back must stay later than its mark.
+    capped.removedItems = mapValues(capped.removedItems, (stamp, symbol) =>
+      Math.min(stamp, symbol in capped.watchItems ? latest - 1 : latest),
+    );
     capped.watchItems = mapValues(capped.watchItems, item => ({
       ...item,
       addedAt: cap(item.addedAt),

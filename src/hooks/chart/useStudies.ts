@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
-import type { Bar } from '../../domain/bar';
+import type { Bar } from '../../../contracts/bar';
 import type { ChosenIndicator, Study } from '../../domain/chart/content';
 import { computeIndicator, linesToDraw } from '../../domain/indicators';
 import type { Series } from '../../domain/series';

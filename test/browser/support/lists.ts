@@ -27,8 +27,7 @@ export async function openList(page, name) {
   await listRow(page, name).tap();
 }
 
-export const symbolsField = page =>
-  page.getByRole('textbox', { name: 'Symbols' });
+const symbolsField = page => page.getByRole('textbox', { name: 'Symbols' });
 
 /** From inside a list. Ends on the report of what was added. */
 export async function submitSymbols(page, typed) {

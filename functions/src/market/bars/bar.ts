@@ -1,16 +1,7 @@
+import type { Bar } from '../../../../contracts/bar';
 import { MINUTE_MS } from '../clock/days';
 
 export const INTRADAY_BAR_MS = 5 * MINUTE_MS;
-
-export type Bar = {
-  /** Epoch ms: a 5-minute bar's start, or 00:00 UTC of a daily bar's exchange date. */
-  time: number;
-  open: number;
-  high: number;
-  low: number;
-  close: number;
-  volume: number;
-};
 
 export function mergeBars(time: number, bars: Bar[]): Bar {
   return {

@@ -1,5 +1,5 @@
+import { barsToColumns, type Bar } from '../../../../contracts/bar';
 import type {
-  BarColumns,
   BarsReply,
   BarsRequest,
   Interval,
@@ -8,19 +8,8 @@ import { DAY_MS, dayFromIso, isoFromTime, type Day } from '../clock/days';
 import { exchangeOf, type Exchange } from '../clock/exchanges';
 import { localDayAt, offsetAt } from '../clock/localTime';
 import { sessionOfTrade, settledUntil } from '../clock/sessions';
-import { INTRADAY_BAR_MS, mergeBars, type Bar } from './bar';
+import { INTRADAY_BAR_MS, mergeBars } from './bar';
 import { findStrayPrints } from './strayPrints';
-
-function toColumns(bars: Bar[]): BarColumns {
-  return {
-    time: bars.map(bar => bar.time),
-    open: bars.map(bar => bar.open),
-    high: bars.map(bar => bar.high),
-    low: bars.map(bar => bar.low),
-    close: bars.map(bar => bar.close),
-    volume: bars.map(bar => bar.volume),
-  };
-}
 
 /** The vendor can add the latest trade as a row of its own, stamped to the second. */
 function onFiveMinuteGrid(bars: Bar[]): Bar[] {
@@ -40,7 +29,7 @@ function intradayParts(
   const strays = new Set(
     findStrayPrints(bars, time => sessionOfTrade(exchange, time)),
   );
-  const columns = toColumns(bars.filter(bar => !strays.has(bar)));
+  const columns = barsToColumns(bars.filter(bar => !strays.has(bar)));
   return {
     bars: {
       ...columns,
@@ -63,7 +52,7 @@ export function buildSeries(
     interval,
     ...(interval === '5m'
       ? intradayParts(onFiveMinuteGrid(bars), exchange)
-      : { bars: toColumns(bars), strayTimes: [] }),
+      : { bars: barsToColumns(bars), strayTimes: [] }),
     utcOffset: offsetAt(exchange.zone, fetchedAt),
     settledUntil: isoFromTime(settledUntil(exchange, fetchedAt)),
     fetchedAt: isoFromTime(fetchedAt),

@@ -1,5 +1,5 @@
+import type { Bar } from '../../../../contracts/bar';
 import type { TradingSession } from '../../../../contracts/market';
-import type { Bar } from './bar';
 
 const NEIGHBOURS = 5;
 const TOLERANCE = 0.01;

@@ -1,4 +1,4 @@
-import type { Bar } from '../bars/bar';
+import type { Bar } from '../../../../contracts/bar';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../clock/days';
 import { exchangeOf } from '../clock/exchanges';
 import { localDayAt } from '../clock/localTime';

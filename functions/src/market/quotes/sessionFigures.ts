@@ -1,4 +1,4 @@
-import type { Bar } from '../bars/bar';
+import type { Bar } from '../../../../contracts/bar';
 import { DAY_MS, type Day } from '../clock/days';
 import type { Exchange } from '../clock/exchanges';
 import { latestSession, sessionOfTrade, tradingDayAt } from '../clock/sessions';

@@ -1,9 +1,14 @@
 import type { z } from 'zod';
+import type { Bar } from '../../../../contracts/bar';
 import type { Interval, Listing } from '../../../../contracts/market';
-import type { Bar } from '../bars/bar';
 import { DAY_MS, isoFromDay, type Day } from '../clock/days';
 import { exchangeOf } from '../clock/exchanges';
 import { throttled, upstreamFault } from '../refusals';
+import {
+  DEFAULT_ROUTES,
+  type RouteName,
+  type UpstreamSettings,
+} from '../settings';
 import { isolateFault, type BySymbol } from './isolateFault';
 import {
   profileRowSchema,
@@ -14,11 +19,6 @@ import {
   type BarRow,
   type QuoteRow,
 } from './rows';
-import {
-  DEFAULT_ROUTES,
-  type RouteName,
-  type UpstreamSettings,
-} from '../settings';
 import { createTransport, mentionsThrottling, type Reply } from './transport';
 
 export const SEARCH_RESULTS = 30;

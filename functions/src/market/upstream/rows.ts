@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import type { Bar } from '../../../../contracts/bar';
 import type { Interval, Listing } from '../../../../contracts/market';
 import {
   exchangeSuffixOf,
   normalizeSymbol,
 } from '../../../../contracts/symbol';
-import type { Bar } from '../bars/bar';
 import { DAY_MS } from '../clock/days';
 import { localDayAt, timeFromWallClock } from '../clock/localTime';
 import { exchangeName } from './exchangeNames';

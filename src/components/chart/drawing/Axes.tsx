@@ -13,7 +13,8 @@ import Labels from './Labels';
 type Props = {
   frame: Frame;
   plot: Plot;
-  /** Ticks keep clear of this price's tag. */ tagged: number;
+  /** Ticks keep clear of this price's tag. */
+  tagged: number;
 };
 
 export default memo(function Axes({

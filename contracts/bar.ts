@@ -1,4 +1,4 @@
-import type { BarColumns, TradingSession } from '../../contracts/market';
+import type { BarColumns, TradingSession } from './market';
 
 /** Never changed in place: caches tell bars apart by identity. */
 export type Bar = Readonly<{
