@@ -23,6 +23,11 @@
         flex: 1;
         min-height: 0;
       }
+      /* A phone keeps covered screens laid out. Without that, lists lose their place. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        content-visibility: hidden;
+      }
       #data-label {
         background: #f3b34a;
         color: #050505;

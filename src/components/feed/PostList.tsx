@@ -1,8 +1,4 @@
-import {
-  FlashList,
-  type FlashListProps,
-  type ListRenderItem,
-} from '@shopify/flash-list';
+import { type FlashListProps } from '@shopify/flash-list';
 import {
   useCallback,
   useState,
@@ -13,11 +9,9 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import type { Post } from '../../../contracts/social';
 import { useSocialLink } from '../../hooks/feed/useSocialLink';
 import { colors, layouts, space } from '../../theme';
-import Deferred from '../common/Deferred';
+import LongList from '../common/LongList';
 import PostCard from './PostCard';
 import PostMenu from './PostMenu';
-
-const USUAL_HEIGHT = 180;
 
 type Props = Pick<
   FlashListProps<Post>,
@@ -44,26 +38,25 @@ export default function PostList({
 }: Props): ReactElement {
   const { mayWrite } = useSocialLink();
   const [menuPost, setMenuPost] = useState<Post | null>(null);
-  const renderPost = useCallback<ListRenderItem<Post>>(
-    ({ item }) => (
-      <Deferred height={USUAL_HEIGHT}>
-        <PostCard
-          post={item}
-          central={item.id === centralId}
-          mayReply={mayWrite}
-          onMenu={setMenuPost}
-        />
-      </Deferred>
+  const renderPost = useCallback(
+    (item: Post) => (
+      <PostCard
+        post={item}
+        central={item.id === centralId}
+        mayReply={mayWrite}
+        onMenu={setMenuPost}
+      />
     ),
     [centralId, mayWrite],
   );
   return (
     <>
-      <FlashList
+      <LongList
         testID="posts"
         data={posts}
         keyExtractor={idOf}
-        renderItem={renderPost}
+        renderRow={renderPost}
+        usualRowHeight={180}
         onEndReachedThreshold={1.5}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

@@ -8,6 +8,12 @@ import SmallChart, {
   type SmallChartSettings,
 } from './SmallChart';
 
+/** The quote row, the borders and the gap below. */
+const FRAME_HEIGHT = 72;
+
+export const heightOfCard = (settings: SmallChartSettings): number =>
+  FRAME_HEIGHT + heightOfSmallChart(settings);
+
 type Props = {
   symbol: string;
   name: string;

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '../../../contracts/limits';
@@ -11,9 +10,10 @@ import { useQuoteRefresh } from '../../hooks/market/useQuoteRefresh';
 import { useRuntime } from '../../hooks/useRuntime';
 import { symbolsOf } from '../../store/userData/selectors';
 import { layouts, space } from '../../theme';
+import LongList from '../common/LongList';
 import Text from '../common/Text';
 import FreshnessBanner from '../quotes/FreshnessBanner';
-import ChartCard from './ChartCard';
+import ChartCard, { heightOfCard } from './ChartCard';
 import MultiChartControls from './MultiChartControls';
 
 type Props = { list: WatchList };
@@ -73,11 +73,12 @@ export default memo(function MultiChartView({ list }: Props): ReactElement {
         </View>
         <FreshnessBanner refresh={refresh} />
       </View>
-      <FlashList
+      <LongList
         testID="multi-chart"
         data={symbols}
         keyExtractor={symbol => symbol}
-        renderItem={({ item: symbol }) => (
+        usualRowHeight={heightOfCard(settings)}
+        renderRow={symbol => (
           <ChartCard
             symbol={symbol}
             name={list.watchItems[symbol].companyName}

@@ -1,17 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Indicator } from '../../../domain/indicators';
 import { searchIndicators } from '../../../domain/indicators/search';
-import { colors, DRAW_AHEAD, layouts, space } from '../../../theme';
-import Deferred from '../../common/Deferred';
+import { colors, layouts, space } from '../../../theme';
 import EmptyState from '../../common/EmptyState';
+import LongList from '../../common/LongList';
 import MenuRow from '../../common/MenuRow';
 import PillField from '../../common/PillField';
-
-const ROW_HEIGHT = 53;
 
 type Props = {
   chosenIds: string[];
@@ -38,9 +35,9 @@ export default function IndicatorSearch({
         value={text}
         onChangeText={setText}
       />
-      <FlashList
+      <LongList
         key={listKey}
-        drawDistance={DRAW_AHEAD}
+        usualRowHeight={53}
         data={found}
         keyExtractor={indicator => indicator.id}
         keyboardShouldPersistTaps="handled"
@@ -53,25 +50,23 @@ export default function IndicatorSearch({
             />
           ) : null
         }
-        renderItem={({ item }) => {
+        renderRow={item => {
           const Mark = chosenIds.includes(item.id) ? Check : Plus;
           return (
-            <Deferred height={ROW_HEIGHT}>
-              <MenuRow
-                label={item.name}
-                detail={`${item.abbreviation} · ${item.place === 'pane' ? 'Below the price' : 'On the price'}`}
-                trailing={
-                  <Mark
-                    size={18}
-                    color={Mark === Check ? colors.gold : colors.faint}
-                  />
-                }
-                onPress={() => {
-                  setText('');
-                  onPick(item);
-                }}
-              />
-            </Deferred>
+            <MenuRow
+              label={item.name}
+              detail={`${item.abbreviation} · ${item.place === 'pane' ? 'Below the price' : 'On the price'}`}
+              trailing={
+                <Mark
+                  size={18}
+                  color={Mark === Check ? colors.gold : colors.faint}
+                />
+              }
+              onPress={() => {
+                setText('');
+                onPick(item);
+              }}
+            />
           );
         }}
       />
