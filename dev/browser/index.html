@@ -23,8 +23,11 @@
         flex: 1;
         min-height: 0;
       }
-      /* A phone keeps covered screens laid out. Without that, lists lose their place. */
-      [aria-hidden='true'][style*='display: none'] {
+      /* As on a phone, covered screens and tabs stay laid out but are not drawn. Otherwise lists lose their place. */
+      [aria-hidden='true']:is(
+        [style*='display: none'],
+        [style*='z-index: -1']
+      ) {
         display: flex !important;
         content-visibility: hidden;
       }

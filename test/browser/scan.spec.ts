@@ -110,6 +110,25 @@ test('a whole evening: import, scan, filter, open the first, plan a trade and no
   expect(barsAsked).toEqual([]);
 });
 
+test('a long list keeps its place, and its few rows, behind a chart', async ({
+  page,
+}) => {
+  await startWithSixty(page);
+  for (const index of [8, 16, 24]) {
+    await part(page, `quote-${SIXTY[index]}`).evaluate(row =>
+      row.scrollIntoView(),
+    );
+  }
+  const row = part(page, `quote-${SIXTY[28]}`);
+  await row.tap();
+  await expect(text(page, '29 of 60')).toBeVisible();
+  await goBack(page);
+  await expect(row).toBeInViewport();
+  expect(
+    await part(page, 'quote-list').getByTestId('price').count(),
+  ).toBeLessThan(40);
+});
+
 test('a symbol that fails is marked, and has its own retry', async ({
   page,
 }) => {
