@@ -35,6 +35,7 @@ const shared = {
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...shared,

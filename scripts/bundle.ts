@@ -10,11 +10,13 @@ async function bundle(metroOptions: string[]): Promise<void> {
     `Native libraries linked: ${checkNativeProjects().length}`,
     `build/functions: ${(await stageFunctions('build/functions')).join(', ')}`,
   ];
-  for (const platform of ['android', 'ios'] as const) {
-    const megabytes = await buildPhoneBundle(platform, metroOptions);
-    report.push(`build/${platform}: ${megabytes.toFixed(2)} MB of bytecode`);
-  }
-  console.log(report.join('\n'));
+  const sizes = await Promise.all(
+    (['android', 'ios'] as const).map(async platform => {
+      const megabytes = await buildPhoneBundle(platform, metroOptions);
+      return `build/${platform}: ${megabytes.toFixed(2)} MB of bytecode`;
+    }),
+  );
+  console.log([...report, ...sizes].join('\n'));
 }
 
 bundle(process.argv.slice(2)).catch((error: Error) => {
