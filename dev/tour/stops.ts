@@ -20,7 +20,7 @@ const HOME = labelled('Search symbol');
 
 export function tapOn(role: Role, label: string, shows: string): Stop {
   return {
-    name: label,
+    name: label.replace('$', ''),
     target: page =>
       page.getByRole(role, { name: new RegExp(`^${label}`) }).last(),
     shows,
