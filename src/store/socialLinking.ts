@@ -11,9 +11,11 @@ import type { AppThunk } from './store';
 
 export const openSocialSignIn =
   (): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { services }) => {
+  async (dispatch, _getState, { services, records }) => {
     const { url, state } = await services.social.startLink();
     dispatch(linkAwaited(state));
+    // The system may end the app as soon as the browser is in front.
+    await records.write({});
     await services.systemBrowser.open(url);
   };
 
@@ -32,9 +34,10 @@ export const startSocialLinking =
           failedWith(error, 'unreachable') ? retry : undefined,
         );
       }
-      queryClient.invalidateQueries({
-        queryKey: socialKey(selectUid(getState()), 'link'),
-      });
+      const queryKey = socialKey(selectUid(getState()), 'link');
+      // A first fetch that is still under way would bring the state from before the link.
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.invalidateQueries({ queryKey });
     }
 
     services.systemBrowser.watchRedirects(url => {
