@@ -17,7 +17,7 @@ const MODULES: (() => unknown)[] = [
   () => require('../domain/indicators').INDICATORS,
 ];
 
-/** Loads code in idle moments, a piece at a time, so that no first tap waits for it. */
+/** Loads code in idle moments, a piece at a time, so that first taps have less of it to load. */
 export function loadAhead(): void {
   const loadFrom = (index: number): unknown =>
     index < MODULES.length &&

@@ -5,25 +5,27 @@ import {
 } from '@tanstack/react-query';
 import type { Receipt, ReceiptCheck } from '../../contracts/billing';
 import type { Billing } from '../api/billing/Billing';
+import { waitAfter } from '../api/market/BackOff';
 import { failedWith } from '../api/RequestError';
-import { selectUser } from './accountSlice';
+import { MINUTE } from '../domain/time';
 import { receiptChecked, receiptReceived } from './purchaseSlice';
 import type { AppStore, RootState } from './store';
+import { selectUid } from './userData/owners';
 import { selectAccountIsFull } from './userData/selectors';
 
-const MINUTE_MS = 60_000;
-const VERDICT_LIFE_MS = 12 * 60 * MINUTE_MS;
+const FIRST_RETRY_MS = 1000;
+const VERDICT_LIFE_MS = 12 * 60 * MINUTE;
 
 function retryDelay(failures: number, error: Error): number {
-  const asked = failedWith(error, 'rate-limited') ? error.retryAfterSeconds : 0;
-  return Math.min(Math.max(2 ** failures, asked) * 1000, MINUTE_MS);
+  const throttling = failedWith(error, 'rate-limited') ? error : null;
+  return waitAfter(failures + 1, FIRST_RETRY_MS, throttling);
 }
 
 /** A new receipt, a new user, or an account that has just lost the full version. */
 function needsCheck(before: RootState, after: RootState): boolean {
   return (
     before.purchase.receipt !== after.purchase.receipt ||
-    selectUser(before)?.uid !== selectUser(after)?.uid ||
+    selectUid(before) !== selectUid(after) ||
     (selectAccountIsFull(before) && !selectAccountIsFull(after))
   );
 }
@@ -57,7 +59,7 @@ export function keepPurchaseChecked(
       staleTime: ({ state }) =>
         state.data?.verdict === 'paid' ? VERDICT_LIFE_MS : 0,
       refetchInterval: ({ state }) =>
-        state.data?.verdict === 'pending' && MINUTE_MS,
+        state.data?.verdict === 'pending' && MINUTE,
     }).subscribe(() => {});
   }
 
@@ -65,9 +67,7 @@ export function keepPurchaseChecked(
     const state = store.getState();
     const { receipt } = state.purchase;
     stopChecking?.();
-    stopChecking = receipt
-      ? keepChecked(receipt, selectUser(state)?.uid ?? null)
-      : undefined;
+    stopChecking = receipt ? keepChecked(receipt, selectUid(state)) : undefined;
   }
 
   /** Finds a purchase that completed while the app was closed or behind. */

@@ -7,7 +7,7 @@ import {
 import type { PriceCache } from './PriceCache';
 
 /** The slowest refresh, and time for its reply. */
-const LIVE_MS = 75_000;
+export const LIVE_MS = 75_000;
 const SAVE_TICKS_AFTER_MS = 20_000;
 const SAVE_NEW_SYMBOLS_AFTER_MS = 300;
 const MOST_SYMBOLS = 2500;

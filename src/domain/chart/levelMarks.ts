@@ -18,6 +18,7 @@ const LEFT_SHARE = 0.3;
 
 type LabelStyle = { decimals: number; withHandles?: boolean };
 type SizedLabel = Label & { width: number };
+type EndMark = { end: SwingEnd; point: Point; text: string; width: number };
 
 export type LevelMarks = {
   zone: string;
@@ -44,19 +45,28 @@ export function pointOf(
   };
 }
 
-function endText(swing: Swing, end: SwingEnd, decimals: number): string {
+function markOf(
+  plot: Plot,
+  swing: Swing,
+  end: SwingEnd,
+  decimals: number,
+): EndMark {
   const bar = swing[`${end}Bar`];
-  return `${formatBarTime(bar)} · ${formatPrice(bar[end], decimals)}`;
+  const text = `${formatBarTime(bar)} · ${formatPrice(bar[end], decimals)}`;
+  return {
+    end,
+    point: pointOf(plot, swing, end),
+    text,
+    width: labelWidth(text),
+  };
 }
 
 function endLabel(
   plot: Plot,
-  swing: Swing,
-  end: SwingEnd,
+  { end, point, text, width }: EndMark,
   style: LabelStyle,
   levelLabels: SizedLabel[],
 ): SizedLabel[] {
-  const point = pointOf(plot, swing, end);
   const y =
     point.y +
     (end === 'high' ? -1 : 1) *
@@ -64,8 +74,6 @@ function endLabel(
   if (y < LABEL_HEIGHT / 2 || y > plot.scale.bottom - LABEL_HEIGHT / 2) {
     return [];
   }
-  const text = endText(swing, end, style.decimals);
-  const width = labelWidth(text);
   const taken = levelLabels
     .filter(label => Math.abs(label.y - y) < LABEL_HEIGHT)
     .map(label => label.x + label.width + INSET);
@@ -88,10 +96,10 @@ export function levelMarksOf(
     scale,
     timeline: { width },
   } = plot;
-  const ends = [
-    pointOf(plot, swing, 'low'),
-    pointOf(plot, swing, 'high'),
-  ].filter(({ x }) => x >= 0 && x <= width);
+  const [low, high] = (['low', 'high'] as const).map(end =>
+    markOf(plot, swing, end, style.decimals),
+  );
+  const ends = [low.point, high.point].filter(({ x }) => x >= 0 && x <= width);
 
   const shown = levels.filter(level => isOnScale(scale, level.price));
   const rows = spreadLabels(
@@ -102,17 +110,11 @@ export function levelMarksOf(
   const texts = shown.map(
     ({ ratio, price }) => `${ratio} · ${formatPrice(price, style.decimals)}`,
   );
-  const widest = Math.max(...texts.map(labelWidth));
+  const widths = texts.map(labelWidth);
+  const widest = Math.max(...widths);
   // An end's label may have to stand to the right of a level's.
   const rightmost =
-    width -
-    widest -
-    2 * INSET -
-    Math.max(
-      ...(['low', 'high'] as const).map(end =>
-        labelWidth(endText(swing, end, style.decimals)),
-      ),
-    );
+    width - widest - 2 * INSET - Math.max(low.width, high.width);
   const swingIsAtLeft =
     ends.length === 2 && ends.every(({ x }) => x < LEFT_SHARE * width);
   const labels = shown.map(({ ratio, price }, index) => {
@@ -130,7 +132,7 @@ export function levelMarksOf(
       text: texts[index],
       x: clear <= rightmost ? clear : INSET,
       y,
-      width: labelWidth(texts[index]),
+      width: widths[index],
       golden: isGolden(ratio),
       rule: rulePath(scale.yOf(price), width),
     };
@@ -138,8 +140,8 @@ export function levelMarksOf(
   const golden = labels.filter(label => label.golden);
   const other = labels.filter(label => !label.golden);
   const endLabels = [
-    ...endLabel(plot, swing, 'high', style, labels),
-    ...endLabel(plot, swing, 'low', style, labels),
+    ...endLabel(plot, high, style, labels),
+    ...endLabel(plot, low, style, labels),
   ];
 
   const [zoneTop, zoneBottom] = levels

@@ -1,4 +1,5 @@
 import { useDeferredValue, useMemo } from 'react';
+import { LIVE_MS } from '../../api/market/QuoteBook';
 import type { Handles } from '../../domain/handles';
 import { msUntilOutdated, reachesBackTo } from '../../domain/history';
 import {
@@ -11,9 +12,6 @@ import { seriesOf, type Series } from '../../domain/series';
 import { useServices } from '../useRuntime';
 import { useHistory, type HistoryState } from './useHistory';
 import { useQuote } from './useQuote';
-
-/** The slowest refresh, and time for its reply. */
-const GRACE_MS = 75_000;
 
 export type SeriesState = Omit<HistoryState, 'history'> & {
   series: Series | null;
@@ -53,7 +51,7 @@ export function useSeries(
     [usable, span, latest],
   );
   const outdated =
-    usable && series && msUntilOutdated(usable, now) < (error ? 0 : -GRACE_MS);
+    usable && series && msUntilOutdated(usable, now) < (error ? 0 : -LIVE_MS);
   return {
     series,
     error,
