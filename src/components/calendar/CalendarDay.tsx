@@ -1,57 +1,45 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { DateData } from 'react-native-calendars';
 import { formatDate } from '../../domain/time';
 import { colors, corner } from '../../theme';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 
-export type DayMark = {
-  selected?: boolean;
-  marked?: boolean;
-  inactive?: boolean;
-};
+const TONES = {
+  end: 'onFill',
+  inside: 'text',
+  outside: 'text',
+  future: 'faint',
+} as const;
 
-type Props = {
-  date?: DateData;
-  marking?: DayMark;
-  onPress?: (date?: DateData) => void;
-};
+export type DayPlace = keyof typeof TONES;
 
-/** An end of the range is `selected`, a day inside it `marked`, and one to come `inactive`. */
-export default function CalendarDay({
+type Props = { date: string; place: DayPlace; onPick: (date: string) => void };
+
+export default memo(function CalendarDay({
   date,
-  marking = {},
-  onPress,
+  place,
+  onPick,
 }: Props): ReactElement {
-  const plainTone = marking.inactive ? 'faint' : 'text';
   return (
     <Touchable
-      aria-label={date && formatDate(date.dateString)}
-      onPress={() => onPress?.(date)}
+      aria-label={formatDate(date)}
+      onPress={() => onPick(date)}
       style={[
         styles.day,
-        marking.marked && styles.inside,
-        marking.selected && styles.end,
+        place === 'inside' && styles.inside,
+        place === 'end' && styles.end,
       ]}
     >
-      <Text
-        tone={marking.selected ? 'onFill' : plainTone}
-        maxFontSizeMultiplier={1.5}
-      >
-        {date?.day}
+      <Text tone={TONES[place]} maxFontSizeMultiplier={1.5}>
+        {Number(date.slice(8))}
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  day: {
-    alignSelf: 'stretch',
-    minWidth: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  day: { flex: 1, minWidth: 0, alignItems: 'center', justifyContent: 'center' },
   inside: { backgroundColor: colors.goldWash },
   end: { borderRadius: corner.md, backgroundColor: colors.gold },
 });

@@ -22,12 +22,13 @@ type Props = ComponentProps<typeof MonthGrid> & {
 
 export default function DatePicker({
   month,
+  dates,
+  today,
   onMonth,
-  ...grid
+  onPick,
 }: Props): ReactElement {
   const [jumping, setJumping] = useState(false);
-  // The calendar library loads after the screen has opened.
-  const gridMonth = useDeferredValue<string | null>(month, null);
+  const gridMonth = useDeferredValue(month);
   const step = (months: number): void =>
     onMonth(calendarDay(month).add(months, 'month').format('YYYY-MM'));
   const name = calendarDay(month).format('MMMM YYYY');
@@ -51,14 +52,19 @@ export default function DatePicker({
           bare
           icon={ChevronRight}
           label="Next month"
-          disabled={grid.today.startsWith(month)}
+          disabled={today.startsWith(month)}
           onPress={() => step(1)}
         />
       </View>
-      {gridMonth && <MonthGrid {...grid} month={gridMonth} />}
+      <MonthGrid
+        month={gridMonth}
+        dates={dates}
+        today={today}
+        onPick={onPick}
+      />
       {jumping && (
         <MonthJumpSheet
-          latestYear={calendarDay(grid.today).year()}
+          latestYear={calendarDay(today).year()}
           onClose={() => setJumping(false)}
           onPick={picked => {
             setJumping(false);

@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Calendar } from 'react-native-calendars';
+import useLatestCallback from 'use-latest-callback';
+import { WEEKDAYS, weeksOf } from '../../domain/calendar';
 import type { DateSpan } from '../../domain/ranges';
-import { calendarDay } from '../../domain/time';
-import { colors } from '../../theme';
+import { layouts, space } from '../../theme';
 import Text from '../common/Text';
-import CalendarDay, { type DayMark } from './CalendarDay';
-
-const THEME = { calendarBackground: colors.card, weekVerticalMargin: 1 };
-const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+import CalendarDay, { type DayPlace } from './CalendarDay';
 
 type Props = {
   /** YYYY-MM */
@@ -18,62 +15,61 @@ type Props = {
   onPick: (date: string) => void;
 };
 
-function marksFor({
+export default function MonthGrid({
   month,
   dates: { from, to },
   today,
-}: Props): Record<string, DayMark> {
-  const days = Array.from(
-    { length: calendarDay(month).daysInMonth() },
-    (_, index) => `${month}-${String(index + 1).padStart(2, '0')}`,
-  );
-  return Object.fromEntries(
-    days.map(day => [
-      day,
-      {
-        selected: day === from || day === to,
-        marked: Boolean(from && to && day > from && day < to),
-        inactive: day > today,
-      },
-    ]),
-  );
-}
+  onPick,
+}: Props): ReactElement {
+  const pick = useLatestCallback(onPick);
 
-function renderWeekdays(): ReactElement {
+  function placeOf(date: string): DayPlace {
+    if (date === from || date === to) {
+      return 'end';
+    }
+    if (from && to && date > from && date < to) {
+      return 'inside';
+    }
+    return date > today ? 'future' : 'outside';
+  }
+
   return (
-    <View aria-hidden style={styles.weekdays}>
-      {WEEKDAYS.map(name => (
-        <Text
-          key={name}
-          variant="caption"
-          tone="muted"
-          maxFontSizeMultiplier={1.3}
-          style={styles.weekday}
-        >
-          {name}
-        </Text>
+    <View style={styles.grid}>
+      <View aria-hidden style={styles.week}>
+        {WEEKDAYS.map(name => (
+          <Text
+            key={name}
+            variant="caption"
+            tone="muted"
+            maxFontSizeMultiplier={1.3}
+            style={styles.weekday}
+          >
+            {name}
+          </Text>
+        ))}
+      </View>
+      {weeksOf(month).map((week, row) => (
+        <View key={row} style={styles.week}>
+          {week.map((date, column) =>
+            date ? (
+              <CalendarDay
+                key={column}
+                date={date}
+                place={placeOf(date)}
+                onPick={pick}
+              />
+            ) : (
+              <View key={column} style={layouts.fill} />
+            ),
+          )}
+        </View>
       ))}
     </View>
   );
 }
 
-export default function MonthGrid(props: Props): ReactElement {
-  return (
-    <Calendar
-      key={props.month}
-      initialDate={`${props.month}-01`}
-      firstDay={1}
-      hideExtraDays
-      theme={THEME}
-      customHeader={renderWeekdays}
-      dayComponent={CalendarDay}
-      markedDates={marksFor(props)}
-      onDayPress={day => props.onPick(day.dateString)}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
-  weekdays: { flexDirection: 'row' },
+  grid: { gap: 2, paddingHorizontal: space.xs },
+  week: { flexDirection: 'row' },
   weekday: { flex: 1, textAlign: 'center' },
 });

@@ -2,8 +2,6 @@ import { range } from 'd3-array';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { calendarDay } from '../../domain/time';
-import { TAP_TARGET } from '../../theme';
-import Deferred from '../common/Deferred';
 import Sheet from '../common/Sheet';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
@@ -38,15 +36,13 @@ export default function MonthJumpSheet({
 
   return (
     <Sheet title={year ? `Month in ${year}` : 'Year'} onClose={onClose}>
-      <Deferred height={Math.ceil(cells.length / 4) * TAP_TARGET}>
-        <View style={styles.grid}>
-          {cells.map(({ label, onPress }) => (
-            <Touchable key={label} onPress={onPress} style={styles.cell}>
-              <Text variant="strong">{label}</Text>
-            </Touchable>
-          ))}
-        </View>
-      </Deferred>
+      <View style={styles.grid}>
+        {cells.map(({ label, onPress }) => (
+          <Touchable key={label} onPress={onPress} style={styles.cell}>
+            <Text variant="strong">{label}</Text>
+          </Touchable>
+        ))}
+      </View>
     </Sheet>
   );
 }
