@@ -2,7 +2,7 @@ import { expectAccessible } from './support/accessibility';
 import { button, choose, openTab, part, text } from './support/app';
 import { addSymbols, createList, goBack, shownSymbols } from './support/lists';
 import { expect, test } from './support/test';
-import { centreOf, touch } from './support/touch';
+import { centreOf, drag, touch } from './support/touch';
 
 /** Lays `figures`, which the test may change, over the market's quotes. */
 const overrideQuotes = (page, figures) =>
@@ -79,4 +79,27 @@ test('the market bar takes up to ten symbols, in the chosen order', async ({
   await expect(part(page, 'market-bar').getByRole('button')).toContainText(
     'AAPL SPY MSFT NVDA CAT PEP XOM JPM WMT IBM'.split(' '),
   );
+});
+
+test('a sheet springs back from a short drag, and closes at a long one or a tap outside', async ({
+  page,
+}) => {
+  const sheet = page.getByRole('dialog');
+  async function dragDown(distance) {
+    const grip = await centreOf(sheet.getByRole('heading'));
+    await drag(page, grip, { ...grip, y: grip.y + distance });
+    return grip;
+  }
+  await page.goto('/');
+  await openTab(page, 'Settings');
+  await button(page, /^Quote refresh/).tap();
+  const atRest = await dragDown(50);
+  await expect.poll(() => centreOf(sheet.getByRole('heading'))).toEqual(atRest);
+  await dragDown(140);
+  await expect(sheet).toBeHidden();
+
+  await button(page, /^Quote refresh/).tap();
+  await expect(sheet).toBeVisible();
+  await page.touchscreen.tap(100, 100);
+  await expect(sheet).toBeHidden();
 });

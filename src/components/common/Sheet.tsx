@@ -2,8 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { use, useId, useLayoutEffect, type ComponentProps } from 'react';
 import { SheetHostContext } from './SheetHost';
 import SheetPanel from './SheetPanel';
+import SheetScrim from './SheetScrim';
 
-type Props = Omit<ComponentProps<typeof SheetPanel>, 'inView'>;
+type Props = ComponentProps<typeof SheetPanel>;
 
 /**
  * A bottom sheet, open while it is mounted. Its children render in SheetHost,
@@ -15,7 +16,12 @@ export default function Sheet(props: Props): null {
   const inView = useIsFocused();
 
   useLayoutEffect(() => {
-    place(id, { inView, content: <SheetPanel {...props} inView={inView} /> });
+    const content = (
+      <SheetScrim inView={inView} onClose={props.onClose}>
+        <SheetPanel {...props} />
+      </SheetScrim>
+    );
+    place(id, { inView, content });
   }, [id, inView, place, props]);
   useLayoutEffect(() => () => place(id, null), [id, place]);
 

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { useBackButton } from '../../hooks/useBackButton';
+import { colors } from '../../theme';
+import Deferred from './Deferred';
+
+type Props = { inView: boolean; onClose: () => void; children: ReactNode };
+
+/** Dims the screen at the tap. The panel rises on it once it is drawn. */
+export default function SheetScrim({
+  inView,
+  onClose,
+  children,
+}: Props): ReactElement {
+  useBackButton(inView, onClose);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[StyleSheet.absoluteFill, styles.scrim, !inView && styles.hidden]}
+    >
+      <Deferred>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          role="none"
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+      </Deferred>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    backgroundColor: colors.scrim,
+  },
+  hidden: { display: 'none' },
+});
