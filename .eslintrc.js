@@ -67,6 +67,29 @@ module.exports = {
       },
     },
     {
+      files: ['src/**'],
+      // React Compiler memoises every component and hook, which is safe only for pure ones.
+      rules: {
+        'react-hooks/globals': 'error',
+        'react-hooks/immutability': 'error',
+        'react-hooks/incompatible-library': 'error',
+        'react-hooks/purity': 'error',
+        'react-hooks/refs': 'error',
+      },
+    },
+    {
+      files: ['src/components/**', 'src/screens/**'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: 'Identifier[name=/^(market|device)Clock$/]',
+            message: 'Read the time with useClock, or it goes stale.',
+          },
+        ],
+      },
+    },
+    {
       files: ['functions/**', 'dev/**', 'scripts/**', 'bench/**', 'test/**'],
       env: { node: true },
     },

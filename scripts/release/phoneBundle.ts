@@ -2,7 +2,7 @@ import { mkdir, readFile, rm, stat } from 'node:fs/promises';
 import { run } from '../run';
 import { checkShippedCode } from './shippedCode';
 
-const BUDGET_MB = 9.9;
+const BUDGET_MB = 8.8;
 
 const COMPILERS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
@@ -27,7 +27,7 @@ export async function buildPhoneBundle(
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',
-    '--minify=false',
+    '--minify=true',
     `--bundle-output=${script}`,
     `--sourcemap-output=${script}.map`,
     `--assets-dest=${folder}`,

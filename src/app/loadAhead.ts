@@ -1,3 +1,6 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
 // React Native has it, but not in its types.
 declare function requestIdleCallback(work: () => void): unknown;
 
@@ -12,8 +15,8 @@ const MODULES: (() => unknown)[] = [
   () => require('@shopify/flash-list').FlashList,
   () => require('../screens/watchlists/WatchListsScreen'),
   () => require('../screens/watchlists/WatchListScreen'),
-  () => require('react-hook-form'),
-  () => require('@hookform/resolvers/zod'),
+  () => useForm,
+  () => zodResolver,
   () => require('../domain/indicators').INDICATORS,
 ];
 

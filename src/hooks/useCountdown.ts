@@ -1,15 +1,19 @@
-import { useEffect, useReducer } from 'react';
+import { useSyncExternalStore } from 'react';
+
+const CHECK_EVERY_MS = 100;
 
 /** Whole seconds until `deadline`, a reading of `performance.now()`, which setting the clock cannot move. */
 export function useCountdown(deadline: number): number {
-  const [, tick] = useReducer(ticks => ticks + 1, 0);
-  const leftMs = Math.max(0, deadline - performance.now());
-  useEffect(() => {
-    if (leftMs === 0) {
-      return;
-    }
-    const timer = setTimeout(tick, leftMs % 1000 || 1000);
-    return () => clearTimeout(timer);
-  });
-  return Math.ceil(leftMs / 1000);
+  const secondsLeft = (): number =>
+    Math.max(0, Math.ceil((deadline - performance.now()) / 1000));
+
+  return useSyncExternalStore(check => {
+    const timer = setInterval(() => {
+      if (secondsLeft() === 0) {
+        clearInterval(timer);
+      }
+      check();
+    }, CHECK_EVERY_MS);
+    return () => clearInterval(timer);
+  }, secondsLeft);
 }

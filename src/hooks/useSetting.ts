@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import type { Settings } from '../../contracts/userData';
 import { selectSettings } from '../store/userData/selectors';
 import { useAppSelector } from './useStore';
@@ -5,5 +6,6 @@ import { useAppSelector } from './useStore';
 export function useSetting<Name extends keyof Settings>(
   name: Name,
 ): Settings[Name] {
-  return useAppSelector(state => selectSettings(state)[name]);
+  // A change reaches every open screen, which its own control must not wait for.
+  return useDeferredValue(useAppSelector(state => selectSettings(state)[name]));
 }

@@ -12,6 +12,7 @@ import { useQuoteRefresh } from '../../src/hooks/market/useQuoteRefresh';
 import { useSeries } from '../../src/hooks/market/useSeries';
 import { useSymbolSearch } from '../../src/hooks/market/useSymbolSearch';
 import { RuntimeContext } from '../../src/hooks/useRuntime';
+import { useTimeFormat } from '../../src/hooks/useTimeFormat';
 import { createStore } from '../../src/store/store';
 import { changeSettings } from '../../src/store/userData/edits';
 import { createFakeMarketData, dailyBars, NOW } from '../fakes/marketData';
@@ -225,4 +226,32 @@ test('a search waits 300 ms for the typing to stop', async () => {
     [['CA']],
     'CAT',
   ]);
+});
+
+test('a cached price’s time gains its date at midnight, and on return from the background', async () => {
+  const lateEvening = new Date(2026, 2, 11, 23, 59, 55).getTime();
+  jest.setSystemTime(lateEvening);
+  const { result } = mount(() => useTimeFormat('marketClock')(lateEvening));
+  expect(result.current).toBe('23:59');
+  await wait(10);
+  expect(result.current).toBe('11 Mar 23:59');
+
+  focusManager.setFocused(false);
+  jest.setSystemTime(new Date(2027, 0, 2));
+  act(() => focusManager.setFocused(true));
+  expect(result.current).toBe('11 Mar 2026 23:59');
+});
+
+test('with refresh off, bars left on the screen come to say that they are old', async () => {
+  const { result } = mount(() => useSeries('CAT', '6M'), { refreshSeconds: 0 });
+  await wait(1);
+  expect(result.current).toMatchObject({
+    series: { price: 2 },
+    outdatedAsOf: null,
+  });
+  jest.setSystemTime(NOW + 3 * 86_400_000);
+  await wait(6);
+  expect(Date.parse(result.current.outdatedAsOf)).toBeLessThanOrEqual(
+    NOW + 1000,
+  );
 });

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { countOf } from '../../domain/format';
-import { formatLocalTime } from '../../domain/time';
 import type { SeriesState } from '../../hooks/market/useSeries';
-import { useServices } from '../../hooks/useRuntime';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
 import Text from '../common/Text';
 
 type Props = { state: SeriesState };
@@ -11,10 +10,9 @@ type Props = { state: SeriesState };
 export default function BarsCaption({
   state: { series, outdatedAsOf, warmedUp, error },
 }: Props): ReactElement | null {
-  const now = useServices().marketClock();
+  const formatTime = useTimeFormat('marketClock');
   const facts = [
-    outdatedAsOf &&
-      `Cached bars and levels as of ${formatLocalTime(outdatedAsOf, now)}`,
+    outdatedAsOf && `Cached bars and levels as of ${formatTime(outdatedAsOf)}`,
     series &&
       error &&
       !warmedUp &&

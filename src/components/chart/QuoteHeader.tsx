@@ -8,10 +8,9 @@ import {
   formatPrice,
 } from '../../domain/format';
 import { extendedMove, regularPrice } from '../../domain/quote';
-import { formatLocalTime } from '../../domain/time';
 import { useQuote } from '../../hooks/market/useQuote';
-import { useServices } from '../../hooks/useRuntime';
 import { useSetting } from '../../hooks/useSetting';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { layouts, type Tone } from '../../theme';
 import Text from '../common/Text';
 import { quoteTone } from '../quotes/quoteTone';
@@ -27,7 +26,7 @@ type Props = { symbol: string };
 
 export default memo(function QuoteHeader({ symbol }: Props): ReactElement {
   const decimals = useSetting('decimals');
-  const now = useServices().marketClock();
+  const formatTime = useTimeFormat('marketClock');
   const entry = useQuote(symbol);
   const { quote, live, unavailable } = entry;
   const tone = quoteTone(entry);
@@ -66,10 +65,10 @@ export default memo(function QuoteHeader({ symbol }: Props): ReactElement {
           {[
             unavailable && 'Quote unavailable',
             !quote && !unavailable && 'No quote yet',
-            quote && !live && `As of ${formatLocalTime(quote.fetchedAt, now)}`,
+            quote && !live && `As of ${formatTime(quote.fetchedAt)}`,
             live &&
               quote?.tradedAt &&
-              `Last trade ${formatLocalTime(quote.tradedAt, now)}`,
+              `Last trade ${formatTime(quote.tradedAt)}`,
             formatCurrency(quote?.currency),
           ]
             .filter(Boolean)

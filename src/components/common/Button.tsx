@@ -41,7 +41,7 @@ export default function Button({
     <Touchable
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[layouts.row, styles.button, styles[kind], style]}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[tone]} />}

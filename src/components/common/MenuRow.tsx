@@ -6,6 +6,8 @@ import { colors, layouts, space, type Tone } from '../../theme';
 import Text from './Text';
 import Touchable from './Touchable';
 
+const CHEVRON = <ChevronRight size={18} color={colors.faint} />;
+
 type Props = AccessibilityProps & {
   label: string;
   onPress: () => void;
@@ -23,15 +25,11 @@ export default function MenuRow({
   detail,
   icon: Icon,
   tone,
-  trailing = <ChevronRight size={18} color={colors.faint} />,
+  trailing = CHEVRON,
   ...rest
 }: Props): ReactElement {
   return (
-    <Touchable
-      onPress={() => onPress()}
-      style={[layouts.row, styles.row]}
-      {...rest}
-    >
+    <Touchable onPress={onPress} style={[layouts.row, styles.row]} {...rest}>
       {Icon && <Icon size={20} color={colors[tone ?? 'muted']} />}
       <View style={layouts.fill}>
         <Text tone={tone}>{label}</Text>

@@ -29,7 +29,7 @@ export default function RoundButton({
     <Touchable
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.centred}
     >
       <View style={[styles.centred, styles.face, !bare && styles.disc]}>

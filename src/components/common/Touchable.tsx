@@ -6,24 +6,34 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { TAP_TARGET } from '../../theme';
 
-type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+type Props = Omit<PressableProps, 'style' | 'onPress'> & {
+  style?: StyleProp<ViewStyle>;
+  onPress: () => void;
+};
 
 /** The base of every control: a thumb's size, a role, and a sign of the press. */
 export default function Touchable({
   style,
   role = 'button',
+  disabled,
+  onPress,
   ...rest
 }: Props): ReactElement {
+  // A new handler alone redraws nothing.
+  const press = useLatestCallback(() => onPress());
   return (
     <Pressable
       role={role}
+      disabled={disabled}
+      onPress={press}
       style={({ pressed }) => [
         styles.target,
         style,
         pressed && styles.pressed,
-        rest.disabled && styles.disabled,
+        disabled && styles.disabled,
       ]}
       {...rest}
     />

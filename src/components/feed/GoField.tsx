@@ -42,11 +42,11 @@ export default function GoField({
     }
   }, [current, reset]);
 
-  const go = handleSubmit(({ text }) => {
+  function go({ text }: { text: string }): void {
     input.current?.blur();
     reset({ text: current });
     onGo(text);
-  });
+  }
 
   return (
     <View style={styles.field}>
@@ -56,7 +56,7 @@ export default function GoField({
         submitBehavior="submit"
         value={field.value}
         onChangeText={field.onChange}
-        onSubmitEditing={go}
+        onSubmitEditing={() => handleSubmit(go)()}
         {...pill}
       />
       <ErrorText message={fieldState.error?.message} />

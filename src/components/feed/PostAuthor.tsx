@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import type { Post } from '../../../contracts/social';
-import { formatLocalTime } from '../../domain/time';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { colors, corner, layouts, space } from '../../theme';
 import Text from '../common/Text';
 
@@ -9,6 +9,7 @@ type Props = { post: Post };
 
 export default function PostAuthor({ post }: Props): ReactElement {
   const { handle, name, avatarUrl } = post.author;
+  const formatTime = useTimeFormat('deviceClock');
   return (
     <View style={[layouts.row, layouts.fill]}>
       <View aria-hidden style={styles.avatar}>
@@ -39,7 +40,7 @@ export default function PostAuthor({ post }: Props): ReactElement {
             @{handle}
           </Text>
           <Text variant="caption" tone="muted" style={styles.time}>
-            · {formatLocalTime(post.createdAt, Date.now())}
+            · {formatTime(post.createdAt)}
           </Text>
         </View>
       </View>

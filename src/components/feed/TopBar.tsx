@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layouts, space } from '../../theme';
+import { layouts, space, TAP_TARGET } from '../../theme';
+import Deferred from '../common/Deferred';
 import MarketBar from '../quotes/MarketBar';
 
 type Props = { children: ReactNode };
@@ -10,7 +11,9 @@ export default function TopBar({ children }: Props): ReactElement {
   return (
     <View style={[layouts.margins, styles.bar]}>
       <View style={styles.controls}>{children}</View>
-      <MarketBar slim />
+      <Deferred height={TAP_TARGET}>
+        <MarketBar slim />
+      </Deferred>
     </View>
   );
 }

@@ -4,9 +4,9 @@ import {
   type MessageType,
   type Theme,
 } from '@flyerhq/react-native-chat-ui';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { formatLocalTime } from '../../domain/time';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
 import type { Message } from '../../store/messages/messagesSlice';
 import { colors, textStyles } from '../../theme';
 import MessageBubble from './MessageBubble';
@@ -44,10 +44,8 @@ export default function MessageList({
   messages,
   onPress,
 }: Props): ReactElement {
-  const newestFirst = useMemo(
-    () => messages.map(toChatMessage).reverse(),
-    [messages],
-  );
+  const formatTime = useTimeFormat('deviceClock');
+  const newestFirst = messages.map(toChatMessage).reverse();
   return (
     <SafeAreaInsetsContext value={NO_INSETS}>
       <Chat
@@ -55,7 +53,7 @@ export default function MessageList({
         theme={THEME}
         messages={newestFirst}
         usePreviewData={false}
-        customDateHeaderText={time => formatLocalTime(time, Date.now())}
+        customDateHeaderText={formatTime}
         renderBubble={({ message }) => (
           <MessageBubble message={fromChatMessage(message)} />
         )}

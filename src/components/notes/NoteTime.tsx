@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import type { Note } from '../../../contracts/userData';
-import { formatLocalTime } from '../../domain/time';
-import { useServices } from '../../hooks/useRuntime';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
 import Text from '../common/Text';
 
 type Props = { note: Note };
 
 export default function NoteTime({ note }: Props): ReactElement {
-  const { deviceClock } = useServices();
+  const formatTime = useTimeFormat('deviceClock');
   return (
     <Text variant="caption" tone="muted">
-      Updated {formatLocalTime(note.updatedAt, deviceClock())}
+      Updated {formatTime(note.updatedAt)}
     </Text>
   );
 }

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { extensionsOf, moveOf, retracementsOf } from '../../domain/fibonacci';
 import type { Swing } from '../../domain/swing';
 import {
@@ -12,9 +12,9 @@ import {
 } from '../../domain/tradePlan';
 import Button from '../common/Button';
 import Card from '../common/Card';
+import FormField from '../common/FormField';
 import Segmented from '../common/Segmented';
 import Text from '../common/Text';
-import TextField from '../common/TextField';
 import PlanPriceField from './PlanPriceField';
 import PlanSummary from './PlanSummary';
 
@@ -28,7 +28,7 @@ const BLANK = { entry: '', stop: '', target: '', risk: '' };
 type Props = {
   plan?: TradePlan;
   /** What was typed when the sheet was last closed unsaved. */
-  draft?: PlanForm;
+  readDraft: () => PlanForm | undefined;
   swing: Swing | null;
   currency: string;
   decimals: number;
@@ -38,29 +38,28 @@ type Props = {
 
 export default function PlanEditor({
   plan,
-  draft,
+  readDraft,
   swing,
   currency,
   decimals,
   onDraft,
   onSave,
 }: Props): ReactElement {
-  const { getValues, handleSubmit, setValue, trigger, watch, formState } =
+  const levels = swing
+    ? [...retracementsOf(moveOf(swing)), ...extensionsOf(moveOf(swing))]
+    : [];
+  const { control, getValues, handleSubmit, setValue, trigger, formState } =
     useForm<PlanForm, unknown, TradePlan>({
       resolver: zodResolver(planFormSchema),
       defaultValues:
-        draft ??
+        readDraft() ??
         (plan
           ? formOfPlan(plan, decimals)
           : { ...BLANK, side: swing?.trend === 'down' ? 'short' : 'long' }),
     });
-  const { errors, isSubmitted } = formState;
-  const values = watch();
+  const { isSubmitted } = formState;
+  const values = useWatch({ control }) as PlanForm;
   const complete = planFormSchema.safeParse(values).data;
-
-  const levels = swing
-    ? [...retracementsOf(moveOf(swing)), ...extensionsOf(moveOf(swing))]
-    : [];
 
   function change(name: keyof PlanForm, value: string): void {
     setValue(name, value);
@@ -82,19 +81,20 @@ export default function PlanEditor({
       {PLAN_PRICES.map(({ name, label }) => (
         <PlanPriceField
           key={name}
+          control={control}
+          name={name}
           label={label}
-          value={values[name]}
-          error={errors[name]?.message}
           levels={levels}
           decimals={decimals}
-          onChange={text => change(name, text)}
+          onChange={change}
         />
       ))}
-      <TextField
+      <FormField
+        control={control}
+        name="risk"
         label={currency ? `Amount to risk (${currency})` : 'Amount to risk'}
         inputMode="decimal"
-        value={values.risk}
-        error={errors.risk?.message}
+
         onChangeText={text => change('risk', text)}
       />
       {complete && (

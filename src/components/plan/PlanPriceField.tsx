@@ -1,38 +1,41 @@
 import type { ReactElement } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Level } from '../../domain/fibonacci';
 import { plainPrice } from '../../domain/format';
+import type { PlanForm, TradePlan } from '../../domain/tradePlan';
 import { layouts, space, TAP_TARGET } from '../../theme';
 import Chip from '../common/Chip';
-import TextField from '../common/TextField';
+import FormField from '../common/FormField';
 
 type Props = {
+  control: Control<PlanForm, unknown, TradePlan>;
+  name: keyof PlanForm;
   label: string;
-  value: string;
-  error?: string;
   levels: Level[];
   decimals: number;
-  onChange: (text: string) => void;
+  onChange: (name: keyof PlanForm, text: string) => void;
 };
 
 /** A price to type, or to take from a level. */
 export default function PlanPriceField({
+  control,
+  name,
   label,
-  value,
-  error,
   levels,
   decimals,
   onChange,
 }: Props): ReactElement {
+  const value = useWatch({ control, name });
   return (
     <View>
-      <TextField
+      <FormField
+        control={control}
+        name={name}
         label={label}
         inputMode="decimal"
         selectTextOnFocus
-        value={value}
-        error={error}
-        onChangeText={onChange}
+        onChangeText={text => onChange(name, text)}
       />
       <ScrollView
         horizontal
@@ -46,7 +49,7 @@ export default function PlanPriceField({
             label={String(ratio)}
             aria-label={`${label} at ${ratio}`}
             active={value === plainPrice(price, decimals)}
-            onPress={() => onChange(plainPrice(price, decimals))}
+            onPress={() => onChange(name, plainPrice(price, decimals))}
           />
         ))}
       </ScrollView>

@@ -17,14 +17,11 @@ import { layouts } from '../../theme';
 import { showToast } from '../../utils/showToast';
 import Button from '../common/Button';
 import Card from '../common/Card';
-import Deferred from '../common/Deferred';
 import Section from '../common/Section';
 import Sheet from '../common/Sheet';
 import Text from '../common/Text';
 import PlanEditor from './PlanEditor';
 import PlanSummary from './PlanSummary';
-
-const EDITOR_HEIGHT = 590;
 
 type Props = { symbol: string; swing: Swing | null };
 
@@ -99,17 +96,15 @@ export default memo(function PlanSection({
           title={`Trade plan for ${symbol}`}
           onClose={() => setEditing(false)}
         >
-          <Deferred height={EDITOR_HEIGHT}>
-            <PlanEditor
-              plan={plan}
-              swing={swing}
-              currency={currency}
-              decimals={decimals}
-              draft={drafts.get(symbol)}
-              onDraft={draft => drafts.set(symbol, draft)}
-              onSave={save}
-            />
-          </Deferred>
+          <PlanEditor
+            plan={plan}
+            swing={swing}
+            currency={currency}
+            decimals={decimals}
+            readDraft={() => drafts.get(symbol)}
+            onDraft={draft => drafts.set(symbol, draft)}
+            onSave={save}
+          />
         </Sheet>
       )}
     </>

@@ -1,10 +1,10 @@
 import { min } from 'd3-array';
 import { useSyncExternalStore, type ReactElement } from 'react';
-import { formatLocalTime } from '../../domain/time';
 import type { QuoteRefresh } from '../../hooks/market/useQuoteRefresh';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSetting } from '../../hooks/useSetting';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
 import Banner from '../common/Banner';
 
 type Props = { refresh: QuoteRefresh };
@@ -13,7 +13,8 @@ type Props = { refresh: QuoteRefresh };
 export default function FreshnessBanner({
   refresh,
 }: Props): ReactElement | null {
-  const { market, services } = useRuntime();
+  const { market } = useRuntime();
+  const formatTime = useTimeFormat('marketClock');
   const online = useIsOnline();
   const paused = useSetting('refreshSeconds') === 0;
   const oldest = useSyncExternalStore(market.quotes.subscribe, () =>
@@ -22,9 +23,7 @@ export default function FreshnessBanner({
       return live ? undefined : quote?.fetchedAt;
     }),
   );
-  const asOf =
-    oldest &&
-    `Cached prices as of ${formatLocalTime(oldest, services.marketClock())}.`;
+  const asOf = oldest && `Cached prices as of ${formatTime(oldest)}.`;
 
   if (!online) {
     return (

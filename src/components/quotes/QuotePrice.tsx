@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import type { QuoteEntry } from '../../api/market/QuoteBook';
 import { formatChange, formatPrice } from '../../domain/format';
 import { extendedMove, regularPrice } from '../../domain/quote';
-import { formatLocalTime } from '../../domain/time';
-import { useServices } from '../../hooks/useRuntime';
 import { useSetting } from '../../hooks/useSetting';
+import { useTimeFormat, type TimeFormat } from '../../hooks/useTimeFormat';
 import Text from '../common/Text';
 
 type Props = { entry: QuoteEntry };
@@ -13,13 +12,13 @@ type Props = { entry: QuoteEntry };
 function captionOf(
   { quote, live, unavailable }: QuoteEntry,
   decimals: number,
-  now: number,
+  formatTime: TimeFormat,
 ): string | null {
   if (!quote) {
     return unavailable ? 'Unavailable' : null;
   }
   if (!live) {
-    return `as of ${formatLocalTime(quote.fetchedAt, now)}`;
+    return `as of ${formatTime(quote.fetchedAt)}`;
   }
   const move = extendedMove(quote);
   return move
@@ -30,7 +29,7 @@ function captionOf(
 /** A row's price, over its change or whatever matters more. */
 export default function QuotePrice({ entry }: Props): ReactElement {
   const decimals = useSetting('decimals');
-  const caption = captionOf(entry, decimals, useServices().marketClock());
+  const caption = captionOf(entry, decimals, useTimeFormat('marketClock'));
   return (
     <View style={styles.figures}>
       <Text

@@ -5,9 +5,8 @@ import { formatPrice } from '../../domain/format';
 import { describeEvents } from '../../domain/scan/lastSeen';
 import { describeStanding, SCAN_FILTERS } from '../../domain/scan/reading';
 import { warningAbout } from '../../domain/swing';
-import { formatLocalTime } from '../../domain/time';
-import { useServices } from '../../hooks/useRuntime';
 import { useSetting } from '../../hooks/useSetting';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { layouts, space } from '../../theme';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
@@ -18,7 +17,7 @@ type Props = { row: ScanRow; onOpen: (row: ScanRow) => void };
 export default memo(function LevelRow({ row, onOpen }: Props): ReactElement {
   const { target, reading, asOf, failed } = row;
   const decimals = useSetting('decimals');
-  const now = useServices().marketClock();
+  const formatTime = useTimeFormat('marketClock');
   const events = reading && describeEvents(reading.events);
   const warning = [
     reading && warningAbout(reading.swing),
@@ -54,7 +53,7 @@ export default memo(function LevelRow({ row, onOpen }: Props): ReactElement {
             tone={SCAN_FILTERS.near(reading) && !asOf ? 'gold' : 'muted'}
           >
             {describeStanding(reading.standing)}
-            {asOf ? `, as of ${formatLocalTime(asOf, now)}` : ''}
+            {asOf ? `, as of ${formatTime(asOf)}` : ''}
           </Text>
         )}
         {events ? (

@@ -30,8 +30,9 @@ export function useOwnSwing(
 ): OwnSwing {
   const dispatch = useAppDispatch();
   const series = content?.series;
+  const interval = intervalOf(prefs.span);
   const setHandles = (next: Handles | undefined): void =>
-    choose({ handles: { ...prefs.handles, [intervalOf(prefs.span)]: next } });
+    choose({ handles: { ...prefs.handles, [interval]: next } });
   const drag = useHandleDrag(handles, setHandles);
   const shown = drag.draft ?? handles;
   const swing = useMemo(

@@ -9,7 +9,8 @@ import {
   type Span,
 } from '../../domain/ranges';
 import { seriesOf, type Series } from '../../domain/series';
-import { useServices } from '../useRuntime';
+import { DAY } from '../../domain/time';
+import { useClock } from '../useClock';
 import { useHistory, type HistoryState } from './useHistory';
 import { useQuote } from './useQuote';
 
@@ -29,9 +30,9 @@ export function useSeries(
   span: Span,
   { warmUp = 0, handles }: Needs = {},
 ): SeriesState {
-  const now = useServices().marketClock();
+  const today = useClock('marketClock', now => now - (now % DAY));
   const handleTimes = Object.values(handles ?? {}) as number[];
-  const from = dateHolding(fetchDateOf(span, now, warmUp), handleTimes);
+  const from = dateHolding(fetchDateOf(span, today, warmUp), handleTimes);
   const { history, error, retry } = useHistory({
     symbol,
     interval: intervalOf(span),
@@ -50,13 +51,17 @@ export function useSeries(
     () => (usable ? seriesOf(usable, span, latest) : null),
     [usable, span, latest],
   );
-  const outdated =
-    usable && series && msUntilOutdated(usable, now) < (error ? 0 : -LIVE_MS);
+  const outdated = useClock(
+    'marketClock',
+    now =>
+      usable !== undefined &&
+      msUntilOutdated(usable, now) < (error ? 0 : -LIVE_MS),
+  );
   return {
     series,
     error,
     retry,
     warmedUp: usable !== undefined && reachesBackTo(usable, from),
-    outdatedAsOf: outdated ? usable.fetchedAt : null,
+    outdatedAsOf: usable && series && outdated ? usable.fetchedAt : null,
   };
 }

@@ -29,6 +29,7 @@ export type Scan = {
 };
 
 export function useScan(targets: readonly ScanTarget[]): Scan {
+  'use no memo'; // The scanner changes in place.
   const { market, services } = useRuntime();
   const inView = useIsInView();
   const [scanner] = useState(() => new Scanner(market, services.marketClock));
@@ -72,7 +73,7 @@ export function useScan(targets: readonly ScanTarget[]): Scan {
   }, [inView, market, onProgress]);
   const rows = useMemo(
     () => byNearness(targets.flatMap(target => scanner.rowOf(target) ?? [])),
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- the scanner changes in place
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- progress stands for its state
     [scanner, targets, progress],
   );
 

@@ -4,7 +4,7 @@ import { changeSettings } from '../../store/userData/edits';
 import { selectSettings } from '../../store/userData/selectors';
 import { showToast } from '../../utils/showToast';
 import { useRuntime } from '../useRuntime';
-import { useSetting } from '../useSetting';
+import { useAppSelector } from '../useStore';
 
 type MarketBarEditor = {
   symbols: string[];
@@ -15,7 +15,7 @@ type MarketBarEditor = {
 
 export function useMarketBarEditor(): MarketBarEditor {
   const { store } = useRuntime();
-  const symbols = useSetting('marketBarSymbols');
+  const symbols = useAppSelector(selectSettings).marketBarSymbols;
   const save = (marketBarSymbols: string[]): void =>
     store.dispatch(changeSettings({ marketBarSymbols }));
 

@@ -11,13 +11,14 @@ export function useSorted(
   handOrder: readonly string[],
   sort: ListSort,
 ): readonly string[] {
+  'use no memo'; // The quote book changes in place.
   const { quotes } = useRuntime().market;
   const version = useSyncExternalStore(quotes.subscribe, () =>
     needsQuotes(sort) ? quotes.version : 0,
   );
   return useMemo(
     () => sortSymbols(handOrder, sort, symbol => quotes.get(symbol).quote),
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- the book changes in place
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- version stands for its state
     [handOrder, sort, quotes, version],
   );
 }

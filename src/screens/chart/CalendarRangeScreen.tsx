@@ -10,7 +10,7 @@ import { faultInDates, type DateSpan } from '../../domain/ranges';
 import { exchangeDate, localDate } from '../../domain/time';
 import { AS_SAVED, useChartPrefs } from '../../hooks/chart/useChartPrefs';
 import { useQuote } from '../../hooks/market/useQuote';
-import { useServices } from '../../hooks/useRuntime';
+import { useClock } from '../../hooks/useClock';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { prefsChosen } from '../../store/chartsSlice';
@@ -23,11 +23,13 @@ export default function CalendarRangeScreen({
   const { symbol } = route.params;
   const dispatch = useAppDispatch();
   const prefs = useChartPrefs(route.params);
-  const time = useServices().marketClock();
+
   const { quote } = useQuote(symbol);
-  const today = quote
-    ? exchangeDate({ time, utcOffset: quote.utcOffset })
-    : localDate(time);
+  const today = useClock('marketClock', time =>
+    quote
+      ? exchangeDate({ time, utcOffset: quote.utcOffset })
+      : localDate(time),
+  );
 
   const [dates, setDates] = useState<Partial<DateSpan>>(
     typeof prefs.span === 'string' ? {} : prefs.span,
