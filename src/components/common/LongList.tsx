@@ -3,7 +3,12 @@ import {
   type FlashListProps,
   type ListRenderItem,
 } from '@shopify/flash-list';
-import { useCallback, type ReactElement } from 'react';
+import {
+  useCallback,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsLocked } from '../../store/lock/lockSlice';
 import Deferred from './Deferred';
@@ -16,11 +21,22 @@ export type LongListProps<Row> = Omit<FlashListProps<Row>, 'renderItem'> & {
   usualRowHeight: number;
 };
 
-export default function LongList<Row>({
-  renderRow,
-  usualRowHeight,
-  ...list
-}: LongListProps<Row>): ReactElement | null {
+/**
+ * FlashList rearranges itself while it renders, so a render that is interrupted leaves it
+ * with rows that do not exist. It gets a new number of rows only once that is committed.
+ */
+function useCommittedLength<Row>(
+  latest: LongListProps<Row>,
+): LongListProps<Row> {
+  const [committed, commit] = useState(latest);
+  useLayoutEffect(() => commit(latest), [latest]);
+  return latest.data?.length === committed.data?.length ? latest : committed;
+}
+
+export default function LongList<Row>(
+  props: LongListProps<Row>,
+): ReactElement | null {
+  const { renderRow, usualRowHeight, ...list } = useCommittedLength(props);
   const renderItem = useCallback<ListRenderItem<Row>>(
     ({ item }) => (
       <Deferred height={usualRowHeight}>{renderRow(item)}</Deferred>
