@@ -12,7 +12,8 @@ import type { ReactElement } from 'react';
 import HomeScreen from '../screens/home/HomeScreen';
 import { colors } from '../theme';
 import type { TabRoutes } from './routes';
-import { screenLayout } from './screenLayout';
+import { laterTabLayout, screenLayout } from './screenLayout';
+import { SCREENS } from './screens';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -29,35 +30,32 @@ function tab(title: string, Icon: LucideIcon): BottomTabNavigationOptions {
 
 export default function BottomTabs(): ReactElement {
   return (
-    <Tab.Navigator screenLayout={screenLayout} screenOptions={screenOptions}>
+    <Tab.Navigator screenLayout={laterTabLayout} screenOptions={screenOptions}>
       <Tab.Screen
         name="Home"
+        layout={screenLayout}
         options={tab('Home', House)}
         component={HomeScreen}
       />
       <Tab.Screen
         name="WatchLists"
         options={tab('Watch-lists', List)}
-        getComponent={() =>
-          require('../screens/watchlists/WatchListsScreen').default
-        }
+        getComponent={SCREENS.WatchLists}
       />
       <Tab.Screen
         name="Feed"
         options={tab('Feed', MessagesSquare)}
-        getComponent={() => require('../screens/feed/FeedScreen').default}
+        getComponent={SCREENS.Feed}
       />
       <Tab.Screen
         name="Browser"
         options={tab('Browser', Globe)}
-        getComponent={() => require('../screens/browser/BrowserScreen').default}
+        getComponent={SCREENS.Browser}
       />
       <Tab.Screen
         name="Settings"
         options={tab('Settings', Settings)}
-        getComponent={() =>
-          require('../screens/settings/SettingsScreen').default
-        }
+        getComponent={SCREENS.Settings}
       />
     </Tab.Navigator>
   );

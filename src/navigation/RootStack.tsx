@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import BottomTabs from './BottomTabs';
 import type { StackRoutes } from './routes';
 import { screenLayout } from './screenLayout';
+import { SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-// getComponent keeps a screen, and the libraries only it needs, out of start-up.
 export default function RootStack(): ReactElement {
   return (
     <Stack.Navigator
@@ -14,10 +14,7 @@ export default function RootStack(): ReactElement {
       screenOptions={{ headerShown: false }}
     >
       <Stack.Screen name="Tabs" component={BottomTabs} />
-      <Stack.Screen
-        name="Chart"
-        getComponent={() => require('../screens/chart/ChartScreen').default}
-      />
+      <Stack.Screen name="Chart" getComponent={SCREENS.Chart} />
       <Stack.Screen
         name="FullScreenChart"
         options={{
@@ -25,70 +22,23 @@ export default function RootStack(): ReactElement {
           animation: 'fade',
           gestureEnabled: false,
         }}
-        getComponent={() =>
-          require('../screens/chart/FullScreenChartScreen').default
-        }
+        getComponent={SCREENS.FullScreenChart}
       />
-      <Stack.Screen
-        name="CalendarRange"
-        getComponent={() =>
-          require('../screens/chart/CalendarRangeScreen').default
-        }
-      />
-      <Stack.Screen
-        name="Note"
-        getComponent={() => require('../screens/notes/NoteScreen').default}
-      />
-      <Stack.Screen
-        name="WatchList"
-        getComponent={() =>
-          require('../screens/watchlists/WatchListScreen').default
-        }
-      />
-      <Stack.Screen
-        name="AddSymbols"
-        getComponent={() =>
-          require('../screens/watchlists/AddSymbolsScreen').default
-        }
-      />
-      <Stack.Screen
-        name="ImportSymbols"
-        getComponent={() =>
-          require('../screens/watchlists/ImportSymbolsScreen').default
-        }
-      />
+      <Stack.Screen name="CalendarRange" getComponent={SCREENS.CalendarRange} />
+      <Stack.Screen name="Note" getComponent={SCREENS.Note} />
+      <Stack.Screen name="WatchList" getComponent={SCREENS.WatchList} />
+      <Stack.Screen name="AddSymbols" getComponent={SCREENS.AddSymbols} />
+      <Stack.Screen name="ImportSymbols" getComponent={SCREENS.ImportSymbols} />
       <Stack.Screen
         name="MarketBarSymbols"
-        getComponent={() =>
-          require('../screens/settings/MarketBarSymbolsScreen').default
-        }
+        getComponent={SCREENS.MarketBarSymbols}
       />
-      <Stack.Screen
-        name="SignIn"
-        getComponent={() => require('../screens/auth/SignInScreen').default}
-      />
-      <Stack.Screen
-        name="Paywall"
-        getComponent={() => require('../screens/billing/PaywallScreen').default}
-      />
-      <Stack.Screen
-        name="Messages"
-        getComponent={() =>
-          require('../screens/messages/MessagesScreen').default
-        }
-      />
-      <Stack.Screen
-        name="Passcode"
-        getComponent={() => require('../screens/lock/PasscodeScreen').default}
-      />
-      <Stack.Screen
-        name="Thread"
-        getComponent={() => require('../screens/feed/ThreadScreen').default}
-      />
-      <Stack.Screen
-        name="Compose"
-        getComponent={() => require('../screens/feed/ComposeScreen').default}
-      />
+      <Stack.Screen name="SignIn" getComponent={SCREENS.SignIn} />
+      <Stack.Screen name="Paywall" getComponent={SCREENS.Paywall} />
+      <Stack.Screen name="Messages" getComponent={SCREENS.Messages} />
+      <Stack.Screen name="Passcode" getComponent={SCREENS.Passcode} />
+      <Stack.Screen name="Thread" getComponent={SCREENS.Thread} />
+      <Stack.Screen name="Compose" getComponent={SCREENS.Compose} />
     </Stack.Navigator>
   );
 }

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, type ReactElement } from 'react';
+import Deferred from '../components/common/Deferred';
 import { InViewContext } from '../hooks/useIsInView';
 
 type Props = { children: ReactElement };
@@ -14,4 +15,13 @@ function InViewProvider({ children }: Props): ReactElement {
 
 export function screenLayout({ children }: Props): ReactElement {
   return <InViewProvider>{children}</InViewProvider>;
+}
+
+/** The tab bar answers a first visit, and the screen follows. */
+export function laterTabLayout({ children }: Props): ReactElement {
+  return (
+    <InViewProvider>
+      <Deferred>{children}</Deferred>
+    </InViewProvider>
+  );
 }

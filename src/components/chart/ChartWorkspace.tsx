@@ -4,8 +4,10 @@ import type { ChartType, Trend } from '../../../contracts/chart';
 import type { MainChart } from '../../hooks/chart/useMainChart';
 import { useOwnSwing } from '../../hooks/chart/useOwnSwing';
 import type { ChartPrefs } from '../../store/chartsSlice';
+import { layouts } from '../../theme';
 import Banner from '../common/Banner';
 import Deferred from '../common/Deferred';
+import Trailing from '../common/Trailing';
 import PlanSection from '../plan/PlanSection';
 import BarsCaption from './BarsCaption';
 import ChartPanel from './ChartPanel';
@@ -81,6 +83,8 @@ export default function ChartWorkspace({
           />
         )}
         <ChartTools value={prefs.chartType} onChange={setChartType} />
+      </Deferred>
+      <Trailing symbol={symbol} style={layouts.stack}>
         {content && swing && (
           <LevelsCard
             swing={swing}
@@ -91,7 +95,7 @@ export default function ChartWorkspace({
         )}
         <PlanSection symbol={symbol} swing={swing} />
         {children}
-      </Deferred>
+      </Trailing>
     </>
   );
 }

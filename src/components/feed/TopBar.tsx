@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layouts, space, TAP_TARGET } from '../../theme';
-import Deferred from '../common/Deferred';
+import { layouts, space } from '../../theme';
 import MarketBar from '../quotes/MarketBar';
 
 type Props = { children: ReactNode };
@@ -11,9 +10,7 @@ export default function TopBar({ children }: Props): ReactElement {
   return (
     <View style={[layouts.margins, styles.bar]}>
       <View style={styles.controls}>{children}</View>
-      <Deferred height={TAP_TARGET}>
-        <MarketBar slim />
-      </Deferred>
+      <MarketBar slim />
     </View>
   );
 }

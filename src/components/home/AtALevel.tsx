@@ -14,6 +14,7 @@ import { SCAN_FILTERS, type ScanTarget } from '../../domain/scan/reading';
 import { scanTargetOf } from '../../hooks/scan/scanTargets';
 import { useScan } from '../../hooks/scan/useScan';
 import { useAppSelector } from '../../hooks/useStore';
+import { useWhileInView } from '../../hooks/useWhileInView';
 import { selectOwnSwings, type ChartPrefs } from '../../store/chartsSlice';
 import { selectLists, symbolsOf } from '../../store/userData/selectors';
 import RowGroup from '../common/RowGroup';
@@ -46,9 +47,10 @@ function watchedTargets(
 
 export default memo(function AtALevel(): ReactElement | null {
   const navigation = useNavigation();
+
   // Both change on other screens, whose taps must not wait for this one.
   const lists = useDeferredValue(useAppSelector(selectLists));
-  const prefs = useDeferredValue(useAppSelector(selectOwnSwings));
+  const prefs = useWhileInView(useAppSelector(selectOwnSwings));
   const [started, setStarted] = useState(false);
   const [all, setAll] = useState(false);
   useEffect(() => {

@@ -11,14 +11,15 @@ import type { Message } from '../../store/messages/messagesSlice';
 import { colors, textStyles } from '../../theme';
 import MessageBubble from './MessageBubble';
 
-const THEME: Theme = {
+// A function, so that the chat's library loads when it is first drawn.
+const chatTheme = (): Theme => ({
   ...darkTheme,
   colors: { ...darkTheme.colors, background: colors.page },
   fonts: {
     ...darkTheme.fonts,
     dateDividerTextStyle: { ...textStyles.label, color: colors.muted },
   },
-};
+});
 const USER = { id: 'user' };
 const SUPPORT = { id: 'support' };
 /** The page keeps clear of the home bar already. */
@@ -50,7 +51,7 @@ export default function MessageList({
     <SafeAreaInsetsContext value={NO_INSETS}>
       <Chat
         user={USER}
-        theme={THEME}
+        theme={chatTheme()}
         messages={newestFirst}
         usePreviewData={false}
         customDateHeaderText={formatTime}

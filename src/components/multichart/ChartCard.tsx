@@ -1,7 +1,8 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, layouts, space } from '../../theme';
 import Card from '../common/Card';
+import Trailing from '../common/Trailing';
 import QuoteRow from '../quotes/QuoteRow';
 import SmallChart, {
   heightOfSmallChart,
@@ -27,9 +28,6 @@ export default memo(function ChartCard({
   settings,
   onOpen,
 }: Props): ReactElement {
-  // Scrolling and taps go first. The chart follows in slices, and never shows under another's name.
-  const drawn = useDeferredValue<string | null>(symbol, null);
-  const drawnSettings = useDeferredValue(settings);
   return (
     <Card flush testID={`chart-${symbol}`} style={styles.card}>
       <QuoteRow symbol={symbol} name={name} onPress={() => onOpen(symbol)} />
@@ -40,15 +38,9 @@ export default memo(function ChartCard({
           { minHeight: heightOfSmallChart(settings) },
         ]}
       >
-        <View style={[styles.chart, drawn !== symbol && styles.hidden]}>
-          {drawn && (
-            <SmallChart
-              symbol={drawn}
-              settings={drawnSettings}
-              onOpen={onOpen}
-            />
-          )}
-        </View>
+        <Trailing symbol={symbol} style={styles.chart}>
+          <SmallChart symbol={symbol} settings={settings} onOpen={onOpen} />
+        </Trailing>
       </View>
     </Card>
   );
@@ -58,5 +50,4 @@ const styles = StyleSheet.create({
   card: { marginHorizontal: space.lg, marginBottom: space.md },
   body: { backgroundColor: colors.chart },
   chart: { flexGrow: 1 },
-  hidden: { opacity: 0, pointerEvents: 'none' },
 });

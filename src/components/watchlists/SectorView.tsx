@@ -1,4 +1,10 @@
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { WatchList } from '../../../contracts/userData';
 import { groupBySector, type Sector } from '../../domain/watchlists/sectors';
@@ -20,13 +26,15 @@ export default memo(function SectorView({ list }: Props): ReactElement {
   );
   const [chosenName, setChosenName] = useState<string | null>(null);
   const chosen = sectors.find(({ name }) => name === chosenName);
+  const listedName = useDeferredValue(chosenName);
+  const listed = sectors.find(({ name }) => name === listedName);
   const toggle = (sector: Sector): void =>
     setChosenName(sector === chosen ? null : sector.name);
 
   return (
     <QuoteList
       list={list}
-      symbols={chosen?.symbols ?? NO_SYMBOLS}
+      symbols={listed?.symbols ?? NO_SYMBOLS}
       header={
         <View style={[layouts.margins, layouts.stack, styles.header]}>
           <MissingSectorsBanner list={list} />

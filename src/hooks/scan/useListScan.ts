@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 import type { WatchList } from '../../../contracts/userData';
 import type { ScanRow } from '../../api/market/Scanner';
@@ -13,6 +13,7 @@ import { visitKey } from '../../store/userData/savedUserData';
 import { selectOwner, symbolsOf } from '../../store/userData/selectors';
 import { useRuntime } from '../useRuntime';
 import { useAppSelector } from '../useStore';
+import { useWhileInView } from '../useWhileInView';
 import { scanTargetOf } from './scanTargets';
 import { useScan, type Scan } from './useScan';
 
@@ -21,7 +22,7 @@ const REMEMBER_EVERY_MS = 3000;
 /** Scans a list against what its rows showed on the last visit, and remembers what they show now. */
 export function useListScan(list: WatchList): Scan {
   const { records, services } = useRuntime();
-  const prefs = useDeferredValue(useAppSelector(selectOwnSwings));
+  const prefs = useWhileInView(useAppSelector(selectOwnSwings));
   const symbols = symbolsOf(list);
   const { scanRange, scanTrend } = list;
   const key = visitKey(useAppSelector(selectOwner), list.id);

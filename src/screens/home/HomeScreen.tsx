@@ -1,7 +1,6 @@
 import {
   startTransition,
   useCallback,
-  useDeferredValue,
   useRef,
   useState,
   type ReactElement,
@@ -19,6 +18,7 @@ import MarketBar from '../../components/quotes/MarketBar';
 import SearchResults from '../../components/quotes/SearchResults';
 import NoteConflictNotice from '../../components/sync/NoteConflictNotice';
 import { useAppSelector } from '../../hooks/useStore';
+import { useWhileInView } from '../../hooks/useWhileInView';
 import type { TabProps } from '../../navigation/routes';
 import { layouts, space } from '../../theme';
 
@@ -27,7 +27,7 @@ export default function HomeScreen({
 }: TabProps<'Home'>): ReactElement {
   const [text, setText] = useState('');
   const field = useRef<TextInput>(null);
-  const recents = useDeferredValue(useAppSelector(state => state.recents));
+  const recents = useWhileInView(useAppSelector(state => state.recents));
   const focusField = useCallback(() => field.current?.focus(), []);
 
   function openChart({ symbol }: Listing): void {

@@ -1,6 +1,6 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import EmptyState from '../../components/common/EmptyState';
 import Header from '../../components/common/Header';
 import Page from '../../components/common/Page';
@@ -8,6 +8,7 @@ import RoundButton from '../../components/common/RoundButton';
 import DraggableList from '../../components/watchlists/DraggableList';
 import ListRow from '../../components/watchlists/ListRow';
 import NewListSheet from '../../components/watchlists/NewListSheet';
+import { useIsInView } from '../../hooks/useIsInView';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useAskForNewList } from '../../hooks/watchlists/useAskForNewList';
 import type { TabProps } from '../../navigation/routes';
@@ -18,7 +19,10 @@ export default function WatchListsScreen({
   navigation,
 }: TabProps<'WatchLists'>): ReactElement {
   const dispatch = useAppDispatch();
-  const lists = useAppSelector(selectLists);
+  const latest = useAppSelector(selectLists);
+  // An edit on a screen above must not wait for this one.
+  const deferred = useDeferredValue(latest);
+  const lists = useIsInView() ? latest : deferred;
   const [creating, setCreating] = useState(false);
   const askForNewList = useAskForNewList(() => setCreating(true));
   const open = (listId: string): void =>

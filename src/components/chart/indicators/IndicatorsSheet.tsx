@@ -56,7 +56,11 @@ export default function IndicatorsSheet({ onClose }: Props): ReactElement {
 
   if (editing) {
     return (
-      <Sheet title={editing.indicator.name} onClose={() => setEditing(null)}>
+      <Sheet
+        key="periods"
+        title={editing.indicator.name}
+        onClose={() => setEditing(null)}
+      >
         <PeriodsForm
           chosen={editing}
           onSave={parameters =>
