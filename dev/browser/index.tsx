@@ -12,6 +12,7 @@ import SignInButton from './SignInButton';
 import { signInProviders } from './signInProviders';
 import { standInStoreFront } from './storeFront';
 import { systemBrowser } from './systemBrowser';
+import { userStorage } from './userStorage';
 import WebFrame from './WebFrame';
 
 const { functionsUrl, marketClockOffsetMs, dataLabel } = pageSettings;
@@ -26,7 +27,7 @@ const services: Services = {
   crashReports: { report: console.error },
   deviceClock: () => Date.now(),
   marketClock: () => Date.now() + marketClockOffsetMs,
-  userStorage: createAsyncStorage('user'),
+  userStorage,
   // Prices saved under one sample clock or source must not show up under another.
   priceStorage: createAsyncStorage(
     `prices ${dataLabel} ${marketClockOffsetMs}`,
