@@ -11,7 +11,8 @@ import { markedTimes, type ScanTarget } from '../../domain/scan/reading';
 import { seriesOf } from '../../domain/series';
 import type { PriceCache } from './PriceCache';
 
-const MOST_DIGESTS = 2500;
+/** Android cannot read back a record of over 2 MB. */
+const MOST_CHARACTERS = 1_700_000;
 const CACHE_KEY = 'digests';
 
 const digestSchema = savedHistorySchema.extend({ marked: z.array(z.number()) });
@@ -23,7 +24,10 @@ const keyOf = ({ range, symbol }: ScanTarget): string => `${range}/${symbol}`;
  * takes one read, and not 500. Each stays text until it is asked for.
  */
 export class DigestShelf {
-  private readonly texts = new LRUCache<string, string>({ max: MOST_DIGESTS });
+  private readonly texts = new LRUCache<string, string>({
+    maxSize: MOST_CHARACTERS,
+    sizeCalculation: text => text.length,
+  });
   private restored?: Promise<void>;
   private changed = false;
 

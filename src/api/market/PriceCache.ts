@@ -1,6 +1,9 @@
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
-import type { KeyValueStore } from '../../platform/storage';
+import {
+  withAnyNumberOfKeys,
+  type KeyValueStore,
+} from '../../platform/storage';
 
 const INDEX = 'index';
 const indexSchema = z.array(z.tuple([z.string(), z.number().positive()]));
@@ -11,15 +14,14 @@ const MOST_CHARACTERS = 40_000_000;
  * can be fetched again, so a failure here only ever means a miss.
  */
 export class PriceCache {
+  private readonly storage: KeyValueStore;
   private readonly sizes: LRUCache<string, number>;
   private readonly evicted: string[] = [];
   private readonly unsaved = new Map<string, string>();
   private lastTask: Promise<void>;
 
-  constructor(
-    private readonly storage: KeyValueStore,
-    maxSize = MOST_CHARACTERS,
-  ) {
+  constructor(storage: KeyValueStore, maxSize = MOST_CHARACTERS) {
+    this.storage = withAnyNumberOfKeys(storage);
     this.sizes = new LRUCache({
       maxSize,
       sizeCalculation: size => size,

@@ -1,5 +1,9 @@
+import { sort } from 'd3-array';
 import { z } from 'zod';
-import type { KeyValueStore } from '../../platform/storage';
+import {
+  withAnyNumberOfKeys,
+  type KeyValueStore,
+} from '../../platform/storage';
 
 const FORMAT_VERSION = 1;
 const RETRY_MS = 5000;
@@ -15,10 +19,18 @@ export type StorageHealth = {
   saveFailed: boolean;
 };
 
+/** In an owner's folder, the record that says how much of the cloud's data the others hold. */
+export const ACCOUNT_KEY = 'account';
+
+/** These go last, in case a long write is cut short. An emptied record may have moved to another. */
+const reliesOnOthers = ([key, data]: [string, unknown]): boolean =>
+  data === null || key.endsWith(`/${ACCOUNT_KEY}`);
+
 /** The user's data on the device: versioned JSON records that are never dropped. */
 export class DeviceRecords {
   health: StorageHealth = { setAside: 0, saveFailed: false };
 
+  private readonly storage: KeyValueStore;
   private readonly listeners = new Set<() => void>();
   /** `undefined` marks a record to remove. */
   private readonly unsaved = new Map<string, unknown>();
@@ -26,9 +38,11 @@ export class DeviceRecords {
   private retryTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
-    private readonly storage: KeyValueStore,
+    storage: KeyValueStore,
     private readonly freeSpace: () => Promise<void>,
-  ) {}
+  ) {
+    this.storage = withAnyNumberOfKeys(storage);
+  }
 
   onHealthChange = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
@@ -67,7 +81,7 @@ export class DeviceRecords {
   }
 
   /**
-   * Saves the records in one transaction, then removes those given as
+   * Saves the records together, then removes those given as
    * `undefined`. False means that they wait in memory for another try.
    */
   write(records: Record<string, unknown>): Promise<boolean> {
@@ -81,7 +95,10 @@ export class DeviceRecords {
   private async flush(): Promise<boolean> {
     clearTimeout(this.retryTimer);
     const batch = [...this.unsaved];
-    const kept = batch.filter(([, data]) => data !== undefined);
+    const kept = sort(
+      batch.filter(([, data]) => data !== undefined),
+      reliesOnOthers,
+    );
     const removed = batch.filter(([, data]) => data === undefined);
     try {
       if (kept.length > 0) {

@@ -45,7 +45,7 @@ export function openUsersData(): AppThunk<Promise<void>> {
     const guest = getState().userData;
     if (selectUid(getState()) === uid && guest.owner === null) {
       const joined = withGuestData(saved, guest);
-      // One transaction, so a kill leaves each list and note with exactly one of the two.
+      // One write, so that a kill loses nothing. What it leaves with the guest moves at the next launch.
       records.write({
         ...changedRecords(saved, joined),
         ...changedRecords(guest, { ...guest, documents: {} }),

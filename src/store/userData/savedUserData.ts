@@ -1,19 +1,17 @@
-import type { z } from 'zod';
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import type { z } from 'zod';
 import { contentSchemaOf, type Content } from '../../domain/sync/content';
 import {
   syncFactsSchema,
   type LocalDocument,
 } from '../../domain/sync/localDocument';
-import type { DeviceRecords } from '../persistence/DeviceRecords';
+import { ACCOUNT_KEY, type DeviceRecords } from '../persistence/DeviceRecords';
 import {
   accountFactsSchema,
   EMPTY_GUEST,
   type AccountFacts,
   type UserDataState,
 } from './userDataSlice';
-
-const ACCOUNT_KEY = 'account';
 
 const folderOf = (owner: string | null): string =>
   owner === null ? 'guest/' : `users/${owner}/`;

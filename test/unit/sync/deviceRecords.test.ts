@@ -80,3 +80,31 @@ test('an edit made during a write is saved after it', async () => {
   await jest.advanceTimersByTimeAsync(0);
   expect(await read(open(storage), 'note')).toEqual({ note: 'second' });
 });
+
+test('a long write saves cursors and emptied records after all the others', async () => {
+  const storage = createMemoryStorage();
+  const notes = Array.from({ length: 1500 }, (_, index) => [
+    `users/a/notes/S${index}`,
+    'text',
+  ]);
+  await open(storage).write({
+    'users/a/account': 'cursors',
+    'guest/notes/S0': null,
+    ...Object.fromEntries(notes),
+  });
+  expect([...storage.entries.keys()].slice(1500)).toEqual([
+    'users/a/account',
+    'guest/notes/S0',
+  ]);
+});
+
+test('the price cache saves and drops thousands of entries at once', async () => {
+  const storage = createMemoryStorage();
+  const cache = new PriceCache(storage, 2000);
+  await Promise.all(
+    Array.from({ length: 2000 }, (_, index) => cache.write(`S${index}`, 1)),
+  );
+  expect(await cache.read('S1999', z.number())).toBe(1);
+  await cache.write('large', 'x'.repeat(1998));
+  expect([...storage.entries.keys()].sort()).toEqual(['index', 'large']);
+});

@@ -32,6 +32,16 @@ async function become(uid) {
   await settle();
 }
 
+async function signInAndBeKilledAfter(writes) {
+  const { setMany } = phone.storage;
+  phone.storage.setMany = async texts =>
+    writes-- > 0 ? setMany.call(phone.storage, texts) : phone.kill();
+  phone.signIn('a');
+  await settle();
+  phone.storage.setMany = setMany;
+  await phone.restart();
+}
+
 beforeEach(async () => {
   cloud = createFakeCloud();
   cloud.setFull('a', true);
@@ -106,13 +116,7 @@ test('a guest’s newer note keeps the text of the account’s note on this phon
 test.each([0, 1, 2, 3])(
   'a kill after %i writes of a sign-in loses and leaks nothing',
   async writes => {
-    const { setMany } = phone.storage;
-    phone.storage.setMany = async texts =>
-      writes-- > 0 ? setMany.call(phone.storage, texts) : phone.kill();
-    phone.signIn('a');
-    await settle();
-    phone.storage.setMany = setMany;
-    await phone.restart();
+    await signInAndBeKilledAfter(writes);
 
     const found = [];
     for (const uid of ['b', 'a']) {
@@ -182,4 +186,41 @@ test('forgetting an account, or erasing the guest, leaves the others alone', asy
   ]);
   expect(onDisk()).not.toMatch(/Of account b|Of the second guest/);
   expect(onDisk()).toContain('Guest note');
+});
+
+describe('with more notes than SQLite takes in one statement', () => {
+  const SYMBOLS = Array.from({ length: 1100 }, (_, index) => `S${index}`);
+  const missingOn = device =>
+    SYMBOLS.filter(symbol => noteOn(device, symbol) !== symbol);
+
+  beforeEach(async () => {
+    const saved = phone.storage.entries.get('guest/notes/MSFT');
+    for (const symbol of SYMBOLS) {
+      phone.storage.entries.set(
+        `guest/notes/${symbol}`,
+        saved.replace(/MSFT|Guest note/g, symbol),
+      );
+    }
+    phone.setOnline(false);
+    await phone.restart();
+  });
+
+  test.each([1, 2, 3, 4])(
+    'a kill after %i writes of a sign-in loses none',
+    async writes => {
+      await signInAndBeKilledAfter(writes);
+      await settle();
+      expect(missingOn(phone)).toEqual([]);
+      expect(phone.health().saveFailed).toBe(false);
+      const leftWithGuest = [...phone.storage.entries].filter(
+        ([key, text]) => key.startsWith('guest/') && JSON.parse(text).data,
+      );
+      expect(leftWithGuest.length).toBe(0);
+    },
+  );
+
+  test('all of them can be erased', async () => {
+    await phone.dispatch(eraseGuestData());
+    expect(onDisk()).not.toContain('body');
+  });
 });
