@@ -61,11 +61,19 @@ function markOf(
   };
 }
 
+/** Where the row at `y` is free of these labels. */
+function rightOf(labels: SizedLabel[], y: number): number {
+  const taken = labels
+    .filter(label => Math.abs(label.y - y) < LABEL_HEIGHT)
+    .map(label => label.x + label.width + INSET);
+  return INSET + Math.max(0, ...taken);
+}
+
 function endLabel(
   plot: Plot,
   { end, point, text, width }: EndMark,
   style: LabelStyle,
-  levelLabels: SizedLabel[],
+  room: { after: SizedLabel[]; before: number },
 ): SizedLabel[] {
   const y =
     point.y +
@@ -74,13 +82,10 @@ function endLabel(
   if (y < LABEL_HEIGHT / 2 || y > plot.scale.bottom - LABEL_HEIGHT / 2) {
     return [];
   }
-  const taken = levelLabels
-    .filter(label => Math.abs(label.y - y) < LABEL_HEIGHT)
-    .map(label => label.x + label.width + INSET);
   const x = clamp(
     point.x - width / 2,
-    INSET + Math.max(0, ...taken),
-    plot.timeline.width - width,
+    rightOf(room.after, y),
+    room.before - width,
   );
   return [{ text, x: Math.round(x), y, width }];
 }
@@ -117,6 +122,15 @@ export function levelMarksOf(
     width - widest - 2 * INSET - Math.max(low.width, high.width);
   const swingIsAtLeft =
     ends.length === 2 && ends.every(({ x }) => x < LEFT_SHARE * width);
+  // An end's label must stay by its ring. A level's is as good further along its line.
+  const isAtLeft = ({ point }: EndMark): boolean =>
+    swingIsAtLeft || point.x < widest + BEYOND_RING;
+  const leftEndLabels = [high, low].filter(isAtLeft).flatMap(mark =>
+    endLabel(plot, mark, style, {
+      after: [],
+      before: width - widest - 2 * INSET,
+    }),
+  );
   const labels = shown.map(({ ratio, price }, index) => {
     const y = rows[index];
     const inTheWay = ends.filter(
@@ -130,7 +144,7 @@ export function levelMarksOf(
     );
     return {
       text: texts[index],
-      x: clear <= rightmost ? clear : INSET,
+      x: Math.max(clear <= rightmost ? clear : 0, rightOf(leftEndLabels, y)),
       y,
       width: widths[index],
       golden: isGolden(ratio),
@@ -140,8 +154,12 @@ export function levelMarksOf(
   const golden = labels.filter(label => label.golden);
   const other = labels.filter(label => !label.golden);
   const endLabels = [
-    ...endLabel(plot, high, style, labels),
-    ...endLabel(plot, low, style, labels),
+    ...leftEndLabels,
+    ...[high, low]
+      .filter(mark => !isAtLeft(mark))
+      .flatMap(mark =>
+        endLabel(plot, mark, style, { after: labels, before: width }),
+      ),
   ];
 
   const [zoneTop, zoneBottom] = levels

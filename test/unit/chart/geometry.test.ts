@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { priceTickFormat } from '../../../src/domain/chart/axisText';
 import { LABEL_HEIGHT } from '../../../src/domain/chart/labels';
-import { levelMarksOf } from '../../../src/domain/chart/levelMarks';
+import { levelMarksOf, pointOf } from '../../../src/domain/chart/levelMarks';
 import { LINE_PRICES, linePath } from '../../../src/domain/chart/paths';
 import { createScale, ticksOf } from '../../../src/domain/chart/scale';
 import { timeMarksOf } from '../../../src/domain/chart/timeAxis';
@@ -48,7 +48,7 @@ test('merging covers every bar once, keeps highs and lows, and is no coarser tha
   );
 });
 
-test('all nine labels fit a small phone’s chart, and none overlaps another', () => {
+test('all nine labels fit a small phone’s chart, none overlaps another, and each date is by its ring', () => {
   fc.assert(
     fc.property(someBars(), fc.constantFrom('up', 'down'), (bars, trend) => {
       const swing = findSwing(bars, whole(bars), trend);
@@ -67,6 +67,14 @@ test('all nine labels fit a small phone’s chart, and none overlaps another', (
         a.x < b.x + b.width &&
         b.x < a.x + a.width;
       expect(labels).toHaveLength(9);
+      [...marks.endLabels]
+        .sort((a, b) => a.y - b.y)
+        .forEach((label, index) => {
+          const ring = pointOf(plotOf(bars), swing, ['high', 'low'][index]);
+          expect(Math.abs(label.x + label.width / 2 - ring.x)).toBeLessThan(
+            label.width / 2 + LABEL_HEIGHT,
+          );
+        });
       expect(labels.filter(a => labels.some(b => overlap(a, b)))).toEqual([]);
       expect(
         labels.filter(
