@@ -6,7 +6,6 @@ import {
 import { useState, type ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import SheetHost from '../components/common/SheetHost';
-import ToastHost from '../components/common/ToastHost';
 import LockGate from '../components/lock/LockGate';
 import { useServices } from '../hooks/useRuntime';
 import { linking } from '../navigation/linking';
@@ -63,7 +62,6 @@ export default function Shell(): ReactElement {
             <RootStack />
           </SheetHost>
           <StorageNotice />
-          <ToastHost />
         </LockGate>
       </NavigationContainer>
     </ErrorBoundary>

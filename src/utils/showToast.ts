@@ -1,5 +1,7 @@
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import type { Action } from './action';
+
+let showing: ToastShowParams | null = null;
 
 export function showToast(message: string, action?: Action): void {
   const closingAction = action && {
@@ -9,9 +11,18 @@ export function showToast(message: string, action?: Action): void {
       action.onPress();
     },
   };
-  Toast.show({
+  showing = {
     text1: message,
     visibilityTime: action ? 7000 : 4000,
     props: { action: closingAction },
-  });
+    onHide: () => (showing = null),
+  };
+  Toast.show(showing);
+}
+
+/** A toast takes its place when it is shown, so moving one means showing it again. */
+export function moveToast(position: ToastShowParams['position']): void {
+  if (showing) {
+    Toast.show({ ...showing, position });
+  }
 }

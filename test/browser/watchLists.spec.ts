@@ -133,6 +133,13 @@ test('rows expand, swipe away and come back, and a sort spares the hand order', 
   await swipeLeft(page, 'PEP', 60);
   await swipeLeft(page, 'CAT', 165);
   await expectOrder(page, ['PEP', 'MSFT']);
+  // The toast keeps clear of a sheet, and keeps its Undo.
+  await button(page, 'List options').tap();
+  const { y: sheetTop } = await page.getByRole('dialog').boundingBox();
+  await expect
+    .poll(async () => (await part(page, 'toast').boundingBox()).y)
+    .toBeLessThan(sheetTop / 2);
+  await button(page, 'Close').tap();
   await button(page, 'Undo').tap();
   await expectOrder(page, ['PEP', 'CAT', 'MSFT']);
 

@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import { layouts } from '../../theme';
+import ToastHost from './ToastHost';
 
 type HostedSheet = { content: ReactNode; inView: boolean };
 type PlaceSheet = (id: string, sheet: HostedSheet | null) => void;
@@ -16,7 +17,7 @@ export const SheetHostContext = createContext<PlaceSheet>(() => {});
 
 type Props = { children: ReactNode };
 
-/** Draws sheets over the screens. A native modal would also cover the lock. */
+/** Draws sheets and toasts over the screens. A native modal would also cover the lock. */
 export default function SheetHost({ children }: Props): ReactElement {
   const [sheets, setSheets] = useState(new Map<string, HostedSheet>());
   const place = useCallback<PlaceSheet>((id, sheet) => {
@@ -31,18 +32,17 @@ export default function SheetHost({ children }: Props): ReactElement {
     });
   }, []);
 
+  const anyInView = [...sheets.values()].some(sheet => sheet.inView);
+
   return (
     <SheetHostContext value={place}>
-      <View
-        collapsable={false}
-        aria-hidden={[...sheets.values()].some(sheet => sheet.inView)}
-        style={layouts.fill}
-      >
+      <View collapsable={false} aria-hidden={anyInView} style={layouts.fill}>
         {children}
       </View>
       {[...sheets].map(([id, sheet]) => (
         <Fragment key={id}>{sheet.content}</Fragment>
       ))}
+      <ToastHost overSheet={anyInView} />
     </SheetHostContext>
   );
 }

@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { space } from '../../theme';
+import { moveToast } from '../../utils/showToast';
 import ToastMessage from './ToastMessage';
 
 const ABOVE_TAB_BAR = 72;
@@ -10,12 +12,19 @@ const config: ToastConfig = {
     isVisible && <ToastMessage title={text1} action={props.action} />,
 };
 
-export default function ToastHost(): ReactElement {
+type Props = { overSheet: boolean };
+
+export default function ToastHost({ overSheet }: Props): ReactElement {
   const insets = useSafeAreaInsets();
+  // At the bottom it would hide a sheet's buttons.
+  const position = overSheet ? 'top' : 'bottom';
+  useEffect(() => moveToast(position), [position]);
+
   return (
     <Toast
       type="info"
-      position="bottom"
+      position={position}
+      topOffset={insets.top + space.xs}
       bottomOffset={insets.bottom + ABOVE_TAB_BAR}
       config={config}
     />
