@@ -131,6 +131,8 @@ test('a user links across a restart, posts, replies, reports, blocks and unlinks
     `$MSFT <b>${words}</b> #MSFT`,
   );
 
+  await expect(postWith(page, words)).toBeInViewport({ ratio: 1 });
+
   await button(postWith(page, words), 'Thread').tap();
   await button(page, 'Reply').tap();
   await field(page, 'Your reply').fill(answer);

@@ -54,7 +54,7 @@ export default function FeedScreen(props: TabProps<'Feed'>): ReactElement {
     >
       <PostList
         // A new list starts at its top, where a kept one would hold its place.
-        key={`${keyword} ${feed.restarts}`}
+        key={`${keyword} ${feed.restarts} ${posts.length > 0}`}
         posts={posts}
         refreshing={feed.refreshing}
         onRefresh={feed.refresh}
