@@ -139,14 +139,24 @@ function tickerColumn(rows: Row[]): string[] | null {
   return hasHeading ? column.slice(1) : column;
 }
 
-function everyEntry(rows: Row[]): string[] {
-  return rows
-    .flat()
-    .filter(Boolean)
-    .flatMap(cell => {
-      const words = /[\s,、]/.test(cell) ? wordsOf(cell) : [];
-      return words.length > 1 && areTickers(words) ? words : cell;
-    });
+/** Among entries such as NYSE:IBM, “buy low” is a remark and not two tickers. */
+function remarksIn(cells: string[]): Set<string> {
+  const isPrefixed = mostly(
+    cells,
+    cell => hasExchangePrefix(cell) && !hasLowerCase(cell),
+  );
+  return new Set(
+    isPrefixed
+      ? cells.filter(cell => hasLowerCase(cell) && !hasExchangePrefix(cell))
+      : [],
+  );
+}
+
+function everyEntry(cells: string[]): string[] {
+  return cells.flatMap(cell => {
+    const words = /[\s,、]/.test(cell) ? wordsOf(cell) : [];
+    return words.length > 1 && areTickers(words) ? words : cell;
+  });
 }
 
 /**
@@ -160,11 +170,18 @@ export function listEntries(text: string): {
   const headed = belowLoneHeading(text);
   const rows = rowsOf(headed ?? text);
   const body = headed === null ? belowTitle(rows) : rows;
+  const titles = rows
+    .slice(0, Math.min(rows.length - body.length, SAMPLE))
+    .map(row => filledCells(row).join())
+    .filter(title => isCapitalised(title) && looksLikeTicker(title));
+  const column = tickerColumn(body);
+  if (column) {
+    return { entries: column, passedOver: titles };
+  }
+  const cells = body.flat().filter(Boolean);
+  const remarks = remarksIn(cells);
   return {
-    entries: tickerColumn(body) ?? everyEntry(body),
-    passedOver: rows
-      .slice(0, Math.min(rows.length - body.length, SAMPLE))
-      .map(row => filledCells(row).join())
-      .filter(title => isCapitalised(title) && looksLikeTicker(title)),
+    entries: everyEntry(cells.filter(cell => !remarks.has(cell))),
+    passedOver: [...titles, ...remarks],
   };
 }

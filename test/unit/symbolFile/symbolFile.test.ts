@@ -134,3 +134,14 @@ test('a file at the size limit is read, and a larger one is refused', () => {
   expect(readSymbolFile(atLimit).symbols).toEqual(['CAT', 'DE']);
   expect(() => readSymbolFile(`${atLimit}x`)).toThrow('over 5 MB');
 });
+
+test('remarks among TradingView’s entries are skipped, and a bare ticker is kept', () => {
+  expect(
+    readSymbolFile(
+      'NASDAQ:MSFT,NYSE:IBM,NYSE:CAT,buy low\nNYSE:KO,NYSE:PG,PEP,Hold',
+    ),
+  ).toEqual({
+    symbols: ['MSFT', 'IBM', 'CAT', 'KO', 'PG', 'PEP'],
+    skipped: ['buy low', 'Hold'],
+  });
+});
