@@ -5,11 +5,12 @@ import Papa from 'papaparse';
 import type { Bar } from '../../contracts/bar';
 import type { Interval } from '../../contracts/market';
 import { exchangeSuffixOf, normalizeSymbol } from '../../contracts/symbol';
+import { DAY_MS } from '../../functions/src/durations';
 import {
   INTRADAY_BAR_MS,
   mergeBars,
 } from '../../functions/src/market/bars/bar';
-import { DAY_MS, type Day } from '../../functions/src/market/clock/days';
+import { type Day } from '../../functions/src/market/clock/days';
 import { exchangeOf } from '../../functions/src/market/clock/exchanges';
 import {
   latestSession,

@@ -1,10 +1,9 @@
 import type { Bar } from '../../contracts/bar';
+import { DAY_MS, MINUTE_MS } from '../../functions/src/durations';
 import {
-  DAY_MS,
   dayFromIso,
   isoFromDay,
   isoFromTime,
-  MINUTE_MS,
 } from '../../functions/src/market/clock/days';
 import { exchangeOf } from '../../functions/src/market/clock/exchanges';
 import {

@@ -1,7 +1,7 @@
 import { bisectLeft, bisectRight, range } from 'd3-array';
 import type { Bar } from '../../../contracts/bar';
+import { DAY_MS } from '../../../functions/src/durations';
 import {
-  DAY_MS,
   dayFromIso,
   isWeekend,
   type Day,

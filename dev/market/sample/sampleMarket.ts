@@ -1,7 +1,8 @@
 import { bisectLeft, bisectRight, range } from 'd3-array';
 import type { Bar } from '../../../contracts/bar';
+import { DAY_MS } from '../../../functions/src/durations';
 import { mergeBars } from '../../../functions/src/market/bars/bar';
-import { DAY_MS, type Day } from '../../../functions/src/market/clock/days';
+import { type Day } from '../../../functions/src/market/clock/days';
 import { exchangeOf } from '../../../functions/src/market/clock/exchanges';
 import {
   latestSession,

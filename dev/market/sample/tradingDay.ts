@@ -1,8 +1,8 @@
 import { range } from 'd3-array';
 import type { Bar } from '../../../contracts/bar';
 import type { TradingSession } from '../../../contracts/market';
+import { DAY_MS, MINUTE_MS } from '../../../functions/src/durations';
 import { INTRADAY_BAR_MS } from '../../../functions/src/market/bars/bar';
-import { DAY_MS, MINUTE_MS } from '../../../functions/src/market/clock/days';
 import { exchangeOf } from '../../../functions/src/market/clock/exchanges';
 import { timeOn } from '../../../functions/src/market/clock/localTime';
 import type { SampleInstrument } from './instruments';

@@ -5,6 +5,7 @@ import {
 } from 'firebase-admin/firestore';
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
 import { SIGN_IN_CODE } from '../../../contracts/account';
+import { MINUTE_MS } from '../durations';
 import { Refusal } from '../http/Refusal';
 import { spendSend, type SendLimits } from './sendLimits';
 
@@ -37,7 +38,7 @@ export class SignInCodes {
     await this.documentOf(email).set({
       hash: this.hash('code', email, code),
       triesLeft: wrongTries,
-      expiresAt: Timestamp.fromMillis(this.now() + minutesValid * 60_000),
+      expiresAt: Timestamp.fromMillis(this.now() + minutesValid * MINUTE_MS),
     });
     return code;
   }

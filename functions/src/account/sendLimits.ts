@@ -3,9 +3,8 @@ import {
   type CollectionReference,
   type Firestore,
 } from 'firebase-admin/firestore';
+import { MINUTE_MS } from '../durations';
 import { Refusal } from '../http/Refusal';
-
-const MINUTE = 60_000;
 
 type Limit = { sends: number; minutes: number };
 export type SendLimits = { perEmail: Limit[]; perCaller: Limit[] };
@@ -21,7 +20,7 @@ export const SEND_LIMITS: SendLimits = {
 type Tally = { sends: number; expiresAt: Timestamp };
 
 function refuseFor(waitMs: number): never {
-  const minutes = Math.ceil(waitMs / MINUTE);
+  const minutes = Math.ceil(waitMs / MINUTE_MS);
   const words = new Intl.RelativeTimeFormat('en');
   const when =
     minutes > 90
@@ -51,7 +50,10 @@ export function spendSend(
       const tally = saved[index].data();
       return tally && tally.expiresAt.toMillis() > now
         ? { ...tally, sends: tally.sends + 1 }
-        : { sends: 1, expiresAt: Timestamp.fromMillis(now + minutes * MINUTE) };
+        : {
+            sends: 1,
+            expiresAt: Timestamp.fromMillis(now + minutes * MINUTE_MS),
+          };
     });
     const waits = next
       .filter(({ sends }, index) => sends > limits[index].sends)

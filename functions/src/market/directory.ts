@@ -1,6 +1,6 @@
 import type { ExactSearchReply, Listing } from '../../../contracts/market';
 import { normalizeSymbol } from '../../../contracts/symbol';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from './clock/days';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
 import { createSharedCache, type Entry } from './sharedCache';
 import { readSymbolBatch } from './symbolBatch';
 import { SEARCH_RESULTS, type Upstream } from './upstream/openBb';

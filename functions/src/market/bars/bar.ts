@@ -1,5 +1,5 @@
 import type { Bar } from '../../../../contracts/bar';
-import { MINUTE_MS } from '../clock/days';
+import { MINUTE_MS } from '../../durations';
 
 export const INTRADAY_BAR_MS = 5 * MINUTE_MS;
 

@@ -3,15 +3,9 @@ import type {
   BarsRequest,
   Interval,
 } from '../../../../contracts/market';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../durations';
 import { Refusal } from '../../http/Refusal';
-import {
-  DAY_MS,
-  HOUR_MS,
-  MINUTE_MS,
-  dayFromIso,
-  isoFromTime,
-  type Day,
-} from '../clock/days';
+import { dayFromIso, isoFromTime, type Day } from '../clock/days';
 import { exchangeOf } from '../clock/exchanges';
 import { latestSession, quietUntil, settledUntil } from '../clock/sessions';
 import { throttled } from '../refusals';

@@ -4,7 +4,8 @@ import type {
   BarsRequest,
   Interval,
 } from '../../../../contracts/market';
-import { DAY_MS, dayFromIso, isoFromTime, type Day } from '../clock/days';
+import { DAY_MS } from '../../durations';
+import { dayFromIso, isoFromTime, type Day } from '../clock/days';
 import { exchangeOf, type Exchange } from '../clock/exchanges';
 import { localDayAt, offsetAt } from '../clock/localTime';
 import { sessionOfTrade, settledUntil } from '../clock/sessions';

@@ -1,7 +1,8 @@
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone';
 import utc from 'dayjs/plugin/utc';
-import { DAY_MS, HOUR_MS, MINUTE_MS, type Day } from './days';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../durations';
+import { type Day } from './days';
 
 dayjs.extend(utc);
 dayjs.extend(timezone);

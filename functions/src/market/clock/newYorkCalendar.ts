@@ -1,5 +1,5 @@
+import { DAY_MS } from '../../durations';
 import {
-  DAY_MS,
   MONDAY,
   SATURDAY,
   SUNDAY,

@@ -1,5 +1,6 @@
 import type { Session, TradingSession } from '../../../../contracts/market';
-import { DAY_MS, MINUTE_MS, type Day } from './days';
+import { DAY_MS, MINUTE_MS } from '../../durations';
+import { type Day } from './days';
 import type { Exchange, Hours, Span } from './exchanges';
 import { localDayAt, offsetAt, timeOn } from './localTime';
 

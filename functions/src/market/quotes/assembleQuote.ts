@@ -1,5 +1,6 @@
 import type { Quote, Session } from '../../../../contracts/market';
-import { MINUTE_MS, isoFromDay, isoFromTime, type Day } from '../clock/days';
+import { MINUTE_MS } from '../../durations';
+import { isoFromDay, isoFromTime, type Day } from '../clock/days';
 import { offsetAt, timeOn } from '../clock/localTime';
 import { latestSession, sessionAt, sessionOfTrade } from '../clock/sessions';
 import { readTime, type QuoteRow } from '../upstream/rows';

@@ -1,5 +1,5 @@
 import type { Bar } from '../../../../contracts/bar';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../clock/days';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../durations';
 import { exchangeOf } from '../clock/exchanges';
 import { localDayAt } from '../clock/localTime';
 import { latestSession, settledUntil } from '../clock/sessions';

@@ -1,5 +1,5 @@
 import type { Quote, QuotesReply } from '../../../../contracts/market';
-import { MINUTE_MS } from '../clock/days';
+import { MINUTE_MS } from '../../durations';
 import { exchangeOf } from '../clock/exchanges';
 import { quietUntil } from '../clock/sessions';
 import { createSharedCache } from '../sharedCache';

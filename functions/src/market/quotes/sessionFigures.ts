@@ -1,5 +1,6 @@
 import type { Bar } from '../../../../contracts/bar';
-import { DAY_MS, type Day } from '../clock/days';
+import { DAY_MS } from '../../durations';
+import { type Day } from '../clock/days';
 import type { Exchange } from '../clock/exchanges';
 import { latestSession, sessionOfTrade, tradingDayAt } from '../clock/sessions';
 import type { QuoteRow } from '../upstream/rows';

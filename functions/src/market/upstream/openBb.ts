@@ -1,7 +1,8 @@
 import type { z } from 'zod';
 import type { Bar } from '../../../../contracts/bar';
 import type { Interval, Listing } from '../../../../contracts/market';
-import { DAY_MS, isoFromDay, type Day } from '../clock/days';
+import { DAY_MS } from '../../durations';
+import { isoFromDay, type Day } from '../clock/days';
 import { exchangeOf } from '../clock/exchanges';
 import { throttled, upstreamFault } from '../refusals';
 import {

@@ -5,7 +5,7 @@ import {
   exchangeSuffixOf,
   normalizeSymbol,
 } from '../../../../contracts/symbol';
-import { DAY_MS } from '../clock/days';
+import { DAY_MS } from '../../durations';
 import { localDayAt, timeFromWallClock } from '../clock/localTime';
 import { exchangeName } from './exchangeNames';
 
