@@ -1,5 +1,10 @@
 import type { BrowserContextOptions } from '@playwright/test';
-import { listKey, noteKey, type Content } from '../../src/domain/sync/content';
+import {
+  isNote,
+  listKey,
+  noteKey,
+  type Content,
+} from '../../src/domain/sync/content';
 import { newList, withListings } from '../../src/domain/sync/listEdits';
 import { afterEdit } from '../../src/domain/sync/localDocument';
 import { urlOf } from '../addresses';
@@ -8,12 +13,17 @@ import type { Instrument } from '../market/source';
 export type DeviceContents = {
   lists?: Record<string, Instrument[]>;
   notes?: Record<string, string>;
+  /** What each note beat in a conflict. */
+  lostText?: string;
+  free?: boolean;
 };
 
-/** A browser's storage, as a guest with the full version and these contents would leave it. */
+/** A browser's storage, as a guest with these contents would leave it. */
 export function savedDevice({
   lists = {},
   notes = {},
+  lostText,
+  free,
 }: DeviceContents): BrowserContextOptions['storageState'] {
   const documents: (readonly [string, Content])[] = [
     ...Object.entries(lists).map(([name, instruments], position) => {
@@ -33,10 +43,16 @@ export function savedDevice({
     ),
   ];
   const records = [
-    ['purchase', { receipt: null, check: { verdict: 'paid', userId: null } }],
+    [
+      'purchase',
+      { receipt: null, check: free ? null : { verdict: 'paid', userId: null } },
+    ],
     ...documents.map(([key, content]) => [
       `guest/${key}`,
-      afterEdit(undefined, content),
+      {
+        ...afterEdit(undefined, content),
+        lostTexts: lostText && isNote(content) ? [lostText] : undefined,
+      },
     ]),
   ].map(([key, data]) => ({
     key,

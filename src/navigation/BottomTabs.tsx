@@ -21,6 +21,8 @@ const screenOptions: BottomTabNavigationOptions = {
   headerShown: false,
   tabBarActiveTintColor: colors.gold,
   tabBarInactiveTintColor: colors.muted,
+  // The bar cannot grow, so larger labels would be cut off.
+  tabBarAllowFontScaling: false,
   tabBarLabelStyle: { fontFamily: 'System' },
 };
 

@@ -13,7 +13,8 @@ const TERMS = [
 
 export default function PurchaseTerms(): ReactElement {
   return (
-    <Card>
+    // A keyboard has nothing else on this page to scroll by.
+    <Card tabIndex={0}>
       {TERMS.map(term => (
         <View key={term} style={layouts.row}>
           <Check size={18} color={colors.gold} />

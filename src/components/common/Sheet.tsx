@@ -16,8 +16,9 @@ export default function Sheet(props: Props): null {
   const inView = useIsFocused();
 
   useLayoutEffect(() => {
+    // Another title is another step, which rises afresh.
     const content = (
-      <SheetScrim inView={inView} onClose={props.onClose}>
+      <SheetScrim key={props.title} inView={inView} onClose={props.onClose}>
         <SheetPanel {...props} />
       </SheetScrim>
     );

@@ -22,18 +22,7 @@ export const openTab = (page, name) =>
 
 export const choose = (scope, name) => scope.getByRole('radio', { name }).tap();
 
-export async function setInBackground(page, hidden) {
-  await page.evaluate(
-    state => {
-      Object.defineProperty(document, 'visibilityState', {
-        value: state,
-        configurable: true,
-      });
-      document.dispatchEvent(new Event('visibilitychange'));
-    },
-    hidden ? 'hidden' : 'visible',
-  );
-}
+export { setInBackground } from '../../../dev/tour/background';
 
 function followAirplaneMode() {
   Object.defineProperty(navigator, 'onLine', {

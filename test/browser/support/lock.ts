@@ -1,4 +1,4 @@
-import { button, openTab, setInBackground, text } from './app';
+import { button, openTab, text } from './app';
 import { expect } from './test';
 
 export const lockSwitch = page =>
@@ -20,10 +20,7 @@ export async function turnLockOn(page) {
   await expect(lockSwitch(page)).toBeChecked();
 }
 
-export async function leaveAndReturn(page) {
-  await setInBackground(page, true);
-  await setInBackground(page, false);
-}
+export { leaveAndReturn } from '../../../dev/tour/background';
 
 export const expectLocked = page =>
   expect(text(page, 'Enter your passcode')).toBeVisible();

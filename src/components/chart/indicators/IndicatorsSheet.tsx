@@ -56,11 +56,7 @@ export default function IndicatorsSheet({ onClose }: Props): ReactElement {
 
   if (editing) {
     return (
-      <Sheet
-        key="periods"
-        title={editing.indicator.name}
-        onClose={() => setEditing(null)}
-      >
+      <Sheet title={editing.indicator.name} onClose={() => setEditing(null)}>
         <PeriodsForm
           chosen={editing}
           onSave={parameters =>
