@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import ChartHeader from '../../components/chart/ChartHeader';
@@ -31,12 +31,13 @@ export default function ChartScreen({
   const dispatch = useAppDispatch();
   const chart = useMainChart(target);
 
-  const exists = chart.series !== null;
+  // Noted once the chart is on the screen, and only if the symbol exists.
+  const viewed = useDeferredValue(chart.series && symbol, null);
   useEffect(() => {
-    if (exists) {
-      dispatch(symbolViewed(symbol));
+    if (viewed) {
+      dispatch(symbolViewed(viewed));
     }
-  }, [dispatch, exists, symbol]);
+  }, [dispatch, viewed]);
 
   const choose = useLatestCallback((changes: Partial<ChartPrefs>) => {
     dispatch(prefsChosen({ symbol, prefs: { ...chart.prefs, ...changes } }));
