@@ -1,5 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
@@ -13,7 +19,6 @@ import FailureScreen from './FailureScreen';
 import { launch } from './launch';
 import type { Runtime } from './Runtime';
 import type { Services } from './Services';
-import Shell from './Shell';
 
 type Props = { services: Services };
 
@@ -42,6 +47,8 @@ export default function Goldrung({ services }: Props): ReactElement {
       />
     );
   }
+  // Not imported at the top, so that reading the user's data can start first.
+  const Shell: ComponentType = require('./Shell').default;
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle="light-content" />

@@ -15,7 +15,7 @@ import { createStore } from '../store/store';
 import { startUserData } from '../store/userData/startUserData';
 import { showToast } from '../utils/showToast';
 import { followDevice } from './followDevice';
-import { loadAhead } from './loadAhead';
+import { loadAhead, loadFirstScreen } from './loadAhead';
 import type { Runtime } from './Runtime';
 import type { Services } from './Services';
 
@@ -42,6 +42,7 @@ export async function launch(services: Services): Promise<Runtime> {
   const runtime = { services, store, records, queryClient, market };
   keepDeviceSlicesSaved(store, records);
   await store.dispatch(startLock());
+  loadFirstScreen();
   await store.dispatch(startUserData(store));
 
   followDevice(runtime);

@@ -22,13 +22,34 @@ const [chart, ...others] = Object.values(SCREENS).filter(
 );
 const MODULES = [chart, ...LIBRARIES, ...others];
 
+const FIRST_SCREEN = [
+  () => require('@react-navigation/native').NavigationContainer,
+  () => require('@react-navigation/native-stack').createNativeStackNavigator,
+  () => require('@react-navigation/bottom-tabs').BottomTabView,
+  () => require('../components/quotes/MarketBar'),
+  () => require('../screens/home/HomeScreen'),
+  () => require('../components/lock/LockGate'),
+  () => require('./Shell'),
+];
+
+function loadInTurn(
+  [next, ...rest]: (() => unknown)[],
+  schedule: (work: () => void) => unknown,
+): void {
+  if (next) {
+    schedule(() => {
+      next();
+      loadInTurn(rest, schedule);
+    });
+  }
+}
+
+/** Spends the wait for the device's storage on loading code. */
+export function loadFirstScreen(): void {
+  loadInTurn(FIRST_SCREEN, work => setTimeout(work, 0));
+}
+
 /** Loads code in idle moments, a piece at a time, so that first taps have less of it to load. */
 export function loadAhead(): void {
-  const loadFrom = (index: number): unknown =>
-    index < MODULES.length &&
-    requestIdleCallback(() => {
-      MODULES[index]();
-      loadFrom(index + 1);
-    });
-  setTimeout(() => loadFrom(0), START_AFTER_MS);
+  setTimeout(() => loadInTurn(MODULES, requestIdleCallback), START_AFTER_MS);
 }
