@@ -1,7 +1,7 @@
 import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import type { Action } from './action';
 
-let showing: ToastShowParams | null = null;
+let showing: (ToastShowParams & { endsAt: number }) | null = null;
 
 export function showToast(message: string, action?: Action): void {
   const closingAction = action && {
@@ -11,9 +11,11 @@ export function showToast(message: string, action?: Action): void {
       action.onPress();
     },
   };
+  const visibilityTime = action ? 7000 : 4000;
   showing = {
     text1: message,
-    visibilityTime: action ? 7000 : 4000,
+    visibilityTime,
+    endsAt: Date.now() + visibilityTime,
     props: { action: closingAction },
     onHide: () => (showing = null),
   };
@@ -23,6 +25,7 @@ export function showToast(message: string, action?: Action): void {
 /** A toast takes its place when it is shown, so moving one means showing it again. */
 export function moveToast(position: ToastShowParams['position']): void {
   if (showing) {
-    Toast.show({ ...showing, position });
+    const visibilityTime = Math.max(0, showing.endsAt - Date.now());
+    Toast.show({ ...showing, position, visibilityTime });
   }
 }
