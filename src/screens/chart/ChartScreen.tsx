@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import ChartHeader from '../../components/chart/ChartHeader';
@@ -31,13 +31,12 @@ export default function ChartScreen({
   const dispatch = useAppDispatch();
   const chart = useMainChart(target);
 
-  // Noted once the chart is on the screen, and only if the symbol exists.
-  const viewed = useDeferredValue(chart.series && symbol, null);
+  const exists = chart.series !== null;
   useEffect(() => {
-    if (viewed) {
-      dispatch(symbolViewed(viewed));
+    if (exists) {
+      dispatch(symbolViewed(symbol));
     }
-  }, [dispatch, viewed]);
+  }, [dispatch, exists, symbol]);
 
   const choose = useLatestCallback((changes: Partial<ChartPrefs>) => {
     dispatch(prefsChosen({ symbol, prefs: { ...chart.prefs, ...changes } }));
