@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { PASSCODE } from '../../domain/passcode';
 import { space } from '../../theme';
 import Button from '../common/Button';
@@ -42,14 +43,16 @@ export default function PasscodePad({
     onEnter(passcode);
   }
 
-  function addDigit(digit: string): void {
+  // These keep their identity, so a digit redraws no key.
+  const addDigit = useLatestCallback((digit: string) => {
     const passcode = typed + digit;
     if (passcode.length === (digits ?? PASSCODE.mostDigits)) {
       enter(passcode);
     } else {
       setTyped(passcode);
     }
-  }
+  });
+  const deleteDigit = useLatestCallback(() => setTyped(typed.slice(0, -1)));
 
   const action = digits ? (
     children
@@ -87,7 +90,7 @@ export default function PasscodePad({
         {...keypad}
         compact={height < ROOMY_HEIGHT}
         onDigit={addDigit}
-        onDelete={() => setTyped(typed.slice(0, -1))}
+        onDelete={deleteDigit}
       />
       {!sideBySide && footer}
     </View>
