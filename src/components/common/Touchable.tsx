@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -26,7 +27,8 @@ export default function Touchable({
   const press = useLatestCallback(() => onPress());
   return (
     <Pressable
-      role={role}
+      // VoiceOver would read a tab as plain text.
+      role={Platform.OS === 'ios' && role === 'tab' ? 'button' : role}
       disabled={disabled}
       onPress={press}
       style={({ pressed }) => [
