@@ -1,9 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { SCREENS } from '../navigation/screens';
-
-// React Native has it, but not in its types.
-declare function requestIdleCallback(work: () => void): unknown;
+import { whenIdle } from '../utils/whenIdle';
 
 /** Home's own work goes first. */
 const START_AFTER_MS = 500;
@@ -51,5 +49,5 @@ export function loadFirstScreen(): void {
 
 /** Loads code in idle moments, a piece at a time, so that first taps have less of it to load. */
 export function loadAhead(): void {
-  setTimeout(() => loadInTurn(MODULES, requestIdleCallback), START_AFTER_MS);
+  setTimeout(() => loadInTurn(MODULES, whenIdle), START_AFTER_MS);
 }

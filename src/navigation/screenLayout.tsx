@@ -1,27 +1,33 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, type ReactElement } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { Provider } from 'react-redux';
 import Deferred from '../components/common/Deferred';
 import { InViewContext } from '../hooks/useIsInView';
+import { useRuntime } from '../hooks/useRuntime';
+import { screenStore } from './screenStore';
 
 type Props = { children: ReactElement };
 
-function InViewProvider({ children }: Props): ReactElement {
+function ScreenProviders({ children }: Props): ReactElement {
+  const runtime = useRuntime();
+  const navigation = useNavigation();
+  const [store] = useState(() => screenStore(runtime.store, navigation));
   return (
     <InViewContext value={useDeferredValue(useIsFocused())}>
-      {children}
+      <Provider store={store}>{children}</Provider>
     </InViewContext>
   );
 }
 
 export function screenLayout({ children }: Props): ReactElement {
-  return <InViewProvider>{children}</InViewProvider>;
+  return <ScreenProviders>{children}</ScreenProviders>;
 }
 
 /** The tab bar answers a first visit, and the screen follows. */
 export function laterTabLayout({ children }: Props): ReactElement {
   return (
-    <InViewProvider>
+    <ScreenProviders>
       <Deferred>{children}</Deferred>
-    </InViewProvider>
+    </ScreenProviders>
   );
 }

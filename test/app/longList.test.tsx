@@ -7,9 +7,7 @@ import {
 } from '@testing-library/react-native';
 import { startTransition, Suspense, use, useState } from 'react';
 import { Text } from 'react-native';
-import { Provider } from 'react-redux';
 import LongList from '../../src/components/common/LongList';
-import { createStore } from '../../src/store/store';
 
 const Wait = ({ until }) => use(until);
 const rowsOf = length =>
@@ -38,11 +36,7 @@ test.each([
         </Suspense>
       );
     }
-    render(
-      <Provider store={createStore({})}>
-        <Scan />
-      </Provider>,
-    );
+    render(<Scan />);
     let resume;
     const until = new Promise(resolve => (resume = resolve));
 

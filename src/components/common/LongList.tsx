@@ -1,6 +1,7 @@
 import {
   FlashList,
   type FlashListProps,
+  type FlashListRef,
   type ListRenderItem,
 } from '@shopify/flash-list';
 import {
@@ -8,9 +9,9 @@ import {
   useLayoutEffect,
   useState,
   type ReactElement,
+  type Ref,
 } from 'react';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectIsLocked } from '../../store/lock/lockSlice';
+import { useIsConcealed } from '../../hooks/useIsConcealed';
 import Deferred from './Deferred';
 
 /** Each row that is drawn beyond the screen slows the list's opening. */
@@ -19,6 +20,7 @@ const DRAW_AHEAD = 120;
 export type LongListProps<Row> = Omit<FlashListProps<Row>, 'renderItem'> & {
   renderRow: (row: Row) => ReactElement;
   usualRowHeight: number;
+  ref?: Ref<FlashListRef<Row>>;
 };
 
 /**
@@ -44,7 +46,7 @@ export default function LongList<Row>(
     [renderRow, usualRowHeight],
   );
   // Behind the lock every row measures nothing, so the list would draw them all.
-  return useAppSelector(selectIsLocked) ? null : (
+  return useIsConcealed() ? null : (
     <FlashList
       renderItem={renderItem}
       drawDistance={Math.max(DRAW_AHEAD, usualRowHeight)}

@@ -48,7 +48,7 @@ function watchedTargets(
 export default memo(function AtALevel(): ReactElement | null {
   const navigation = useNavigation();
 
-  // Both change on other screens, whose taps must not wait for this one.
+  // A change to either has every symbol read again.
   const lists = useDeferredValue(useAppSelector(selectLists));
   const prefs = useWhileInView(useAppSelector(selectOwnSwings));
   const [started, setStarted] = useState(false);

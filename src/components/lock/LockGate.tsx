@@ -3,6 +3,7 @@ import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useAutoLock } from '../../hooks/lock/useAutoLock';
 import { useIsInFront } from '../../hooks/lock/useIsInFront';
 import { ResumeContext } from '../../hooks/lock/useResumeAfterUnlock';
+import { ConcealedContext } from '../../hooks/useIsConcealed';
 import { useServices } from '../../hooks/useRuntime';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsLocked, selectLockIsOn } from '../../store/lock/lockSlice';
@@ -30,7 +31,7 @@ export default function LockGate({ children }: Props): ReactElement {
         aria-hidden={isLocked}
         style={[layouts.fill, isLocked && styles.concealed]}
       >
-        {children}
+        <ConcealedContext value={isLocked}>{children}</ConcealedContext>
       </View>
       {isLocked && (
         <View style={StyleSheet.absoluteFill}>

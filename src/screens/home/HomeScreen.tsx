@@ -18,7 +18,6 @@ import MarketBar from '../../components/quotes/MarketBar';
 import SearchResults from '../../components/quotes/SearchResults';
 import NoteConflictNotice from '../../components/sync/NoteConflictNotice';
 import { useAppSelector } from '../../hooks/useStore';
-import { useWhileInView } from '../../hooks/useWhileInView';
 import type { TabProps } from '../../navigation/routes';
 import { layouts, space } from '../../theme';
 
@@ -27,7 +26,7 @@ export default function HomeScreen({
 }: TabProps<'Home'>): ReactElement {
   const [text, setText] = useState('');
   const field = useRef<TextInput>(null);
-  const recents = useWhileInView(useAppSelector(state => state.recents));
+  const recents = useAppSelector(state => state.recents);
   const focusField = useCallback(() => field.current?.focus(), []);
 
   function openChart({ symbol }: Listing): void {

@@ -8,7 +8,6 @@ import RoundButton from '../../components/common/RoundButton';
 import DraggableList from '../../components/watchlists/DraggableList';
 import ListRow from '../../components/watchlists/ListRow';
 import NewListSheet from '../../components/watchlists/NewListSheet';
-import { useIsInView } from '../../hooks/useIsInView';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useAskForNewList } from '../../hooks/watchlists/useAskForNewList';
 import type { TabProps } from '../../navigation/routes';
@@ -20,9 +19,9 @@ export default function WatchListsScreen({
 }: TabProps<'WatchLists'>): ReactElement {
   const dispatch = useAppDispatch();
   const latest = useAppSelector(selectLists);
-  // An edit on a screen above must not wait for this one.
-  const deferred = useDeferredValue(latest);
-  const lists = useIsInView() ? latest : deferred;
+  // A new list opens over this screen, so its row can follow.
+  const earlier = useDeferredValue(latest);
+  const lists = latest.length > earlier.length ? earlier : latest;
   const [creating, setCreating] = useState(false);
   const askForNewList = useAskForNewList(() => setCreating(true));
   const open = (listId: string): void =>
