@@ -43,6 +43,7 @@ export default function ChartWorkspace({
     onChoose({ chartType }),
   );
   const setCustom = useLatestCallback(own.setCustom);
+  const setHandles = useLatestCallback(own.setHandles);
 
   return (
     <>
@@ -62,11 +63,14 @@ export default function ChartWorkspace({
           onCustom={setCustom}
         />
         {content && own.swing && (
-          <SwingEditor
-            content={content}
-            swing={own.swing}
-            onChange={own.setHandles}
-          />
+          <Deferred>
+            <SwingEditor
+              series={content.series}
+              decimals={content.decimals}
+              swing={own.swing}
+              onChange={setHandles}
+            />
+          </Deferred>
         )}
         {own.lost && (
           <Banner

@@ -17,14 +17,14 @@ const NUDGES = [
   { step: 1, icon: ChevronRight, direction: 'later' },
 ] as const;
 
-type Props = {
-  content: ChartContent;
+type Props = Pick<ChartContent, 'series' | 'decimals'> & {
   swing: Swing;
   onChange: (handles: Handles) => void;
 };
 
 export default function SwingEditor({
-  content,
+  series,
+  decimals,
   swing,
   onChange,
 }: Props): ReactElement {
@@ -44,11 +44,11 @@ export default function SwingEditor({
               tone="muted"
             >{`Swing ${end} · ${formatBarTime(swing[`${end}Bar`])}`}</Text>
             <Text variant="strong">
-              {formatPrice(swing[`${end}Bar`][end], content.decimals)}
+              {formatPrice(swing[`${end}Bar`][end], decimals)}
             </Text>
           </View>
           {NUDGES.map(({ step, icon, direction }) => {
-            const moved = nudgeHandle(content.series, handles, end, step);
+            const moved = nudgeHandle(series, handles, end, step);
             return (
               <RoundButton
                 key={step}

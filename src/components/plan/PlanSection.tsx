@@ -17,6 +17,7 @@ import { layouts } from '../../theme';
 import { showToast } from '../../utils/showToast';
 import Button from '../common/Button';
 import Card from '../common/Card';
+import Deferred from '../common/Deferred';
 import Section from '../common/Section';
 import Sheet from '../common/Sheet';
 import Text from '../common/Text';
@@ -60,29 +61,31 @@ export default memo(function PlanSection({
   return (
     <>
       {plan ? (
-        <Section
-          title="Trade plan"
-          action={{ label: 'Edit plan', onPress: edit }}
-        >
-          <Card>
-            <Text>{describePrices(plan, decimals)}</Text>
-            <PlanSummary plan={plan} />
-            <View style={layouts.row}>
-              <Button
-                kind="secondary"
-                label="Add to note"
-                style={layouts.fill}
-                onPress={() => addToNote(plan)}
-              />
-              <Button
-                kind="secondary"
-                label="Remove plan"
-                style={layouts.fill}
-                onPress={() => remove(plan)}
-              />
-            </View>
-          </Card>
-        </Section>
+        <Deferred>
+          <Section
+            title="Trade plan"
+            action={{ label: 'Edit plan', onPress: edit }}
+          >
+            <Card>
+              <Text>{describePrices(plan, decimals)}</Text>
+              <PlanSummary plan={plan} />
+              <View style={layouts.row}>
+                <Button
+                  kind="secondary"
+                  label="Add to note"
+                  style={layouts.fill}
+                  onPress={() => addToNote(plan)}
+                />
+                <Button
+                  kind="secondary"
+                  label="Remove plan"
+                  style={layouts.fill}
+                  onPress={() => remove(plan)}
+                />
+              </View>
+            </Card>
+          </Section>
+        </Deferred>
       ) : (
         <Button
           kind="secondary"
