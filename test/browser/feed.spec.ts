@@ -18,12 +18,9 @@ import { expect, test } from './support/test';
 const sample = (page, number) => postWith(page, `Sample post ${number}.`);
 const link = (scope, name) => scope.getByRole('link', { name });
 
-async function scrollUntil(page, locator, pixels) {
+async function scrollUntil(page, locator) {
   await expect(async () => {
-    await part(page, 'posts').evaluate(
-      (list, by) => (list.scrollTop += by),
-      pixels,
-    );
+    await part(page, 'posts').evaluate(list => (list.scrollTop += 5000));
     await expect(locator).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [0], timeout: 60_000 });
 }
@@ -93,16 +90,17 @@ test('a long feed pages through an outage to its end, and lets the newest posts 
   await expect(sample(page, 1)).toContainText('#BRKB');
 
   await page.route('**/social/posts?*', route => route.abort());
-  await scrollUntil(page, text(page, 'More posts did not load'), 5000);
+  await scrollUntil(page, text(page, 'More posts did not load'));
   await page.unroute('**/social/posts?*');
   // Reaching the end again may have retried already.
   await button(page, 'Try again').evaluateAll(shown => shown[0]?.click());
 
-  await scrollUntil(page, text(page, 'No older posts'), 5000);
+  await scrollUntil(page, text(page, 'No older posts'));
   await expect(sample(page, 600)).toBeVisible();
   expect(await page.getByTestId('post').count()).toBeLessThan(40);
 
-  await scrollUntil(page, button(page, 'Back to the newest posts'), -200_000);
+  await openTab(page, 'Feed');
+  await expect(button(page, 'Back to the newest posts')).toBeInViewport();
   await button(page, 'Back to the newest posts').tap();
   await expect(sample(page, 1)).toBeInViewport();
 });

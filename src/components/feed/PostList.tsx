@@ -1,6 +1,8 @@
-import { type FlashListProps } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import {
   useCallback,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
@@ -38,6 +40,8 @@ export default function PostList({
 }: Props): ReactElement {
   const { mayWrite } = useSocialLink();
   const [menuPost, setMenuPost] = useState<Post | null>(null);
+  const scroller = useRef<FlashListRef<Post>>(null);
+  useScrollToTop(scroller);
   const renderPost = useCallback(
     (item: Post) => (
       <PostCard
@@ -52,6 +56,7 @@ export default function PostList({
   return (
     <>
       <LongList
+        ref={scroller}
         testID="posts"
         data={posts}
         keyExtractor={idOf}
