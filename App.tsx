@@ -32,6 +32,7 @@ function createServices(settings: Configuration): Services {
       storeFront: createStoreFront(),
     }),
     crashReports,
+    privacyPolicyUrl: settings.PRIVACY_POLICY_URL,
     deviceClock: Date.now,
     marketClock: Date.now,
     userStorage: createAsyncStorage('user'),

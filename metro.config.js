@@ -9,7 +9,7 @@ if (existsSync(envFile)) {
 }
 
 const builtInSettings = Object.entries(process.env).filter(([name]) =>
-  /^(FUNCTIONS_URL|FIREBASE_(API_KEY|\w+_ID)|GOOGLE_\w+_CLIENT_ID|SENTRY_DSN)$/.test(
+  /^(FUNCTIONS_URL|FIREBASE_(API_KEY|\w+_ID)|GOOGLE_\w+_CLIENT_ID|PRIVACY_POLICY_URL|SENTRY_DSN)$/.test(
     name,
   ),
 );

@@ -15,7 +15,8 @@ import { systemBrowser } from './systemBrowser';
 import { userStorage } from './userStorage';
 import WebFrame from './WebFrame';
 
-const { functionsUrl, marketClockOffsetMs, dataLabel } = pageSettings;
+const { functionsUrl, socialUrl, marketClockOffsetMs, dataLabel } =
+  pageSettings;
 
 const services: Services = {
   ...createClients({
@@ -25,6 +26,7 @@ const services: Services = {
     storeFront: standInStoreFront,
   }),
   crashReports: { report: console.error },
+  privacyPolicyUrl: `${socialUrl}/web/privacy`,
   deviceClock: () => Date.now(),
   marketClock: () => Date.now() + marketClockOffsetMs,
   userStorage,

@@ -40,6 +40,10 @@ const PAGES = {
     'Glossary',
     `<p><b>Swing high</b>: the top of a move.</p><p><b>Swing low</b>: its bottom.</p>${BACK}`,
   ],
+  '/privacy': [
+    'Sample privacy policy',
+    '<p>A release links to its publisher’s own policy here.</p>',
+  ],
   '/profile': [
     'Sample profile',
     `<p>Nobody is behind this account.</p>${BACK}`,

@@ -24,6 +24,7 @@ export type Services = {
   billing: Billing;
   social: Social;
   crashReports: CrashReports;
+  privacyPolicyUrl?: string;
 
   /** Stamps edits, in epoch ms. It may be wrong. */
   deviceClock: () => number;

@@ -2,22 +2,25 @@ import { z } from 'zod';
 
 const required = z.string('is not set').min(1, 'is not set');
 const publicHost = /^(?!.*\.(localhost|local)$)([a-z0-9-]+\.)+[a-z]{2,}$/i;
+const publicAddress = z.url({
+  protocol: /^https$/,
+  hostname: publicHost,
+  error: 'must be a public https address',
+});
 
 const configurationSchema = z.object({
   FUNCTIONS_URL: required
-    .pipe(
-      z.url({
-        protocol: /^https$/,
-        hostname: publicHost,
-        error: 'must be a public https address',
-      }),
-    )
+    .pipe(publicAddress)
     .transform(url => url.replace(/\/$/, '')),
   FIREBASE_API_KEY: required,
   FIREBASE_PROJECT_ID: required,
   FIREBASE_APP_ID: required,
   GOOGLE_WEB_CLIENT_ID: required,
   GOOGLE_IOS_CLIENT_ID: required,
+  PRIVACY_POLICY_URL: z.preprocess(
+    url => url || undefined,
+    publicAddress.optional(),
+  ),
   SENTRY_DSN: z.string().optional(),
 });
 

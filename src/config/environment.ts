@@ -8,5 +8,6 @@ export const environment = {
   FIREBASE_APP_ID: process.env.FIREBASE_APP_ID,
   GOOGLE_WEB_CLIENT_ID: process.env.GOOGLE_WEB_CLIENT_ID,
   GOOGLE_IOS_CLIENT_ID: process.env.GOOGLE_IOS_CLIENT_ID,
+  PRIVACY_POLICY_URL: process.env.PRIVACY_POLICY_URL,
   SENTRY_DSN: process.env.SENTRY_DSN,
 };

@@ -82,3 +82,21 @@ test('a user signs in with Apple, then deletes the account at the second try', a
   await expect(auth.getUser(uid)).rejects.toThrow();
   expect((await firestore.doc(`users/${uid}`).get()).exists).toBe(false);
 });
+
+test('Sign in and Settings lead to the privacy policy', async ({ page }) => {
+  async function expectPolicy() {
+    const opening = page.waitForEvent('popup');
+    await button(page, 'Privacy policy').tap();
+    const policy = await opening;
+    await expect(policy.getByRole('heading')).toHaveText(
+      'Sample privacy policy',
+    );
+    await policy.close();
+  }
+  await page.goto('/');
+  await button(page, 'Sign in').tap();
+  await expectPolicy();
+  await button(page, 'Back').tap();
+  await openTab(page, 'Settings');
+  await expectPolicy();
+});

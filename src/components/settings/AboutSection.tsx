@@ -5,6 +5,7 @@ import { layouts } from '../../theme';
 import Card from '../common/Card';
 import Section from '../common/Section';
 import Text from '../common/Text';
+import PrivacyPolicyLink from './PrivacyPolicyLink';
 
 export default function AboutSection(): ReactElement {
   return (
@@ -22,6 +23,7 @@ export default function AboutSection(): ReactElement {
           your broker before you trade.
         </Text>
       </Card>
+      <PrivacyPolicyLink />
     </Section>
   );
 }

@@ -5,6 +5,7 @@ import Banner from '../../components/common/Banner';
 import Header from '../../components/common/Header';
 import Page from '../../components/common/Page';
 import Text from '../../components/common/Text';
+import PrivacyPolicyLink from '../../components/settings/PrivacyPolicyLink';
 import { useResumeAfterUnlock } from '../../hooks/lock/useResumeAfterUnlock';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppSelector } from '../../hooks/useStore';
@@ -39,6 +40,7 @@ export default function SignInScreen({
         with you, and there is no password to keep.
       </Text>
       <SignInForm />
+      <PrivacyPolicyLink />
     </Page>
   );
 }

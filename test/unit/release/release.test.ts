@@ -53,6 +53,18 @@ describe('a release’s settings', () => {
     );
   });
 
+  test('may leave out the privacy policy, but not give a wrong address', () => {
+    const policyOf = PRIVACY_POLICY_URL =>
+      requireSettings({ ENV_FILE, PRIVACY_POLICY_URL }).PRIVACY_POLICY_URL;
+    expect(policyOf('')).toBeUndefined();
+    expect(policyOf('https://example.com/privacy')).toBe(
+      'https://example.com/privacy',
+    );
+    expect(() => policyOf('example.com/privacy')).toThrow(
+      'PRIVACY_POLICY_URL must be a public https address',
+    );
+  });
+
   test('take the example’s values only when the example is asked for', () => {
     expect(() =>
       requireSettings({ ENV_FILE, FIREBASE_PROJECT_ID: 'your-project' }),
