@@ -131,8 +131,7 @@ export function levelMarksOf(
       before: width - widest - 2 * INSET,
     }),
   );
-  const labels = shown.map(({ ratio, price }, index) => {
-    const y = rows[index];
+  const lefts = rows.map(y => {
     const inTheWay = ends.filter(
       end =>
         swingIsAtLeft ||
@@ -142,15 +141,17 @@ export function levelMarksOf(
       INSET,
       ...inTheWay.map(({ x }) => x + BEYOND_HANDLE),
     );
-    return {
-      text: texts[index],
-      x: Math.max(clear <= rightmost ? clear : 0, rightOf(leftEndLabels, y)),
-      y,
-      width: widths[index],
-      golden: isGolden(ratio),
-      rule: rulePath(scale.yOf(price), width),
-    };
+    return Math.max(clear <= rightmost ? clear : 0, rightOf(leftEndLabels, y));
   });
+  const labels = shown.map(({ ratio, price }, index) => ({
+    text: texts[index],
+    // Where all have to move, they stay in one column.
+    x: swingIsAtLeft ? Math.max(...lefts) : lefts[index],
+    y: rows[index],
+    width: widths[index],
+    golden: isGolden(ratio),
+    rule: rulePath(scale.yOf(price), width),
+  }));
   const golden = labels.filter(label => label.golden);
   const other = labels.filter(label => !label.golden);
   const endLabels = [
