@@ -33,7 +33,10 @@ export default function ChartPanel({
     clamp(useWindowDimensions().height * 0.42, 280, 420),
   );
 
-  const renderControls = ({ plot }: ChartLayout): ReactElement => (
+  const renderControls = ({
+    plot,
+    frame: { magnification },
+  }: ChartLayout): ReactElement => (
     <>
       <Pressable
         role="button"
@@ -48,9 +51,9 @@ export default function ChartPanel({
             <Deferred key={end}>
               <SwingHandle
                 end={end}
-                x={clamp(x, 0, plot.timeline.width)}
-                y={y}
-                onDrag={to => drag.move(end, plot.timeline, to)}
+                x={clamp(x, 0, plot.timeline.width) * magnification}
+                y={y * magnification}
+                onDrag={to => drag.move(end, plot.timeline, to / magnification)}
                 onDrop={drag.drop}
               />
             </Deferred>

@@ -17,9 +17,13 @@ const PANE_SHARE = 0.26;
 /** Room for the label of a swing's end. */
 const PRICE_MARGIN = 24;
 const PANE_MARGIN = 6;
+/** The smallest drawing that holds every label. */
+const LEAST_ROOM = { width: 286, height: 254 };
 
 /** The chart's fixed parts, which no pan or zoom moves. */
 export type Frame = {
+  /** Points on the screen to each unit of the drawing. */
+  magnification: number;
   width: number;
   height: number;
   plotWidth: number;
@@ -37,17 +41,28 @@ export function axisWidthFor({ low, high }: Extent, decimals: number): number {
   return Math.max(NARROWEST_AXIS, ...widths);
 }
 
+/** With large text the whole drawing is magnified, as far as its labels still fit. */
 export function frameOf(
-  width: number,
-  height: number,
+  room: { width: number; height: number; fontScale: number },
   axisWidth: number,
   withPane: boolean,
 ): Frame {
+  const magnification = Math.max(
+    1,
+    Math.min(
+      room.fontScale,
+      room.width / LEAST_ROOM.width,
+      room.height / LEAST_ROOM.height,
+    ),
+  );
+  const width = room.width / magnification;
+  const height = room.height / magnification;
   const plotHeight = height - TIME_AXIS_HEIGHT;
   const divide = withPane
     ? Math.round(plotHeight * (1 - PANE_SHARE))
     : plotHeight;
   return {
+    magnification,
     width,
     height,
     plotWidth: width - axisWidth,

@@ -5,7 +5,7 @@ import type { Timeline } from './timeline';
 import { clamp } from './viewport';
 
 /**
- * Where to draw. These paths are in whole device pixels, `density` to a point:
+ * Where to draw. These paths are in whole device pixels, `density` to a unit:
  * that keeps them crisp, and whole numbers are the quickest to write and parse.
  */
 export type Plot = { timeline: Timeline; scale: Scale; density: number };

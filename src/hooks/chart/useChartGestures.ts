@@ -9,6 +9,7 @@ import {
 } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { Frame } from '../../domain/chart/frame';
 import type { Point } from '../../domain/chart/shapes';
 import { pan, zoom, type Viewport } from '../../domain/chart/viewport';
 import type { BarWindow } from '../../domain/ranges';
@@ -26,8 +27,10 @@ const WHOLE: View = { viewport: null, crosshair: null };
  */
 export function useChartGestures(
   window: BarWindow,
-  plotWidth: number,
+  frame: Frame,
 ): View & { gesture: ComposedGesture; show: (view: View) => void } {
+  const { magnification } = frame;
+  const plotWidth = frame.plotWidth * magnification;
   const live = useSharedValue(WHOLE);
   const [view, setView] = useState(WHOLE);
   // However many touch events a frame brings, React hears of the result once.
@@ -38,7 +41,10 @@ export function useChartGestures(
 
   const point = ({ x, y }: Point): void => {
     'worklet';
-    live.set({ viewport: live.get().viewport, crosshair: { x, y } });
+    live.set({
+      viewport: live.get().viewport,
+      crosshair: { x: x / magnification, y: y / magnification },
+    });
   };
 
   const pinch = usePinchGesture({

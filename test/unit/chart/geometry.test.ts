@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { priceTickFormat } from '../../../src/domain/chart/axisText';
+import { frameOf } from '../../../src/domain/chart/frame';
 import { LABEL_HEIGHT } from '../../../src/domain/chart/labels';
 import { levelMarksOf, pointOf } from '../../../src/domain/chart/levelMarks';
 import { LINE_PRICES, linePath } from '../../../src/domain/chart/paths';
@@ -85,6 +86,22 @@ test('all nine labels fit a small phone’s chart, none overlaps another, and ea
     { numRuns: 500 },
   );
 });
+
+test.each([
+  { width: 358, height: 354, fontScale: 0.85, magnification: 1 },
+  { width: 358, height: 354, fontScale: 1.15, magnification: 1.15 },
+  { width: 358, height: 354, fontScale: 2, magnification: 1.25 },
+  { width: 844, height: 330, fontScale: 2, magnification: 1.3 },
+  { width: 286, height: 280, fontScale: 2, magnification: 1 },
+])(
+  'text at $fontScale magnifies a chart of $width by $height $magnification times',
+  ({ magnification, ...room }) => {
+    const frame = frameOf(room, 46, false);
+    expect(frame.magnification).toBeCloseTo(magnification);
+    expect(frame.width * frame.magnification).toBeCloseTo(room.width);
+    expect(frame.height * frame.magnification).toBeCloseTo(room.height);
+  },
+);
 
 test('price ticks are round, with steady decimals', () => {
   const texts = (low, high, log) => {

@@ -32,7 +32,7 @@ const RANGES = ['5D', '1M', '6M', 'YTD', '5Y', 'MAX'];
 const WINDOW = { start: 300, end: 600 };
 
 function drawChart(bars, log) {
-  const frame = frameOf(360, 300, 46, true);
+  const frame = frameOf({ width: 360, height: 300, fontScale: 1 }, 46, true);
   const viewport = pan(zoom(null, WINDOW, 1.7, 0.8), WINDOW, 0.1);
   const timeline = layOutTimeline(bars, viewport, frame.plotWidth);
   const scale = createScale(timeline, frame.priceStrip, log);

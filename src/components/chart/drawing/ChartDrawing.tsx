@@ -55,8 +55,9 @@ export default memo(function ChartDrawing({
   return (
     <Svg
       testID="price-chart"
-      width={frame.width}
-      height={frame.height}
+      width={Math.round(frame.width * frame.magnification)}
+      height={Math.round(frame.height * frame.magnification)}
+      viewBox={`0 0 ${frame.width} ${frame.height}`}
       fill="none"
       fontSize={LABEL_SIZE}
       fontFamily={SYSTEM_FONT}

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { PixelRatio } from 'react-native';
+import { PixelRatio, useWindowDimensions } from 'react-native';
 import {
   lastPriceOf,
   type ChartContent,
@@ -49,15 +49,15 @@ export function useFrame(
     window: { start, end },
   } = series;
   const withPane = studies.some(isPane);
+  const { fontScale } = useWindowDimensions();
   return useMemo(
     () =>
       frameOf(
-        width,
-        height,
+        { width, height, fontScale },
         axisWidthFor(mergeBars(bars, start, end, 0), decimals),
         withPane,
       ),
-    [width, height, bars, start, end, decimals, withPane],
+    [width, height, fontScale, bars, start, end, decimals, withPane],
   );
 }
 
@@ -94,7 +94,8 @@ export function useChartLayout(
   const study = studies.find(isPane);
 
   return useMemo(() => {
-    const plot = { timeline, scale: priceScale, density: PixelRatio.get() };
+    const density = PixelRatio.get() * frame.magnification;
+    const plot = { timeline, scale: priceScale, density };
     const scale = study && paneScaleOf(study, timeline, frame.paneStrip);
     return {
       frame,

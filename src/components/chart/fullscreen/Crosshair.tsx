@@ -18,7 +18,14 @@ export default function Crosshair({
   const { timeline, scale } = plot;
   const x = timeline.xOf(timeline.indexAt(at.x));
   return (
-    <View testID="crosshair" style={[StyleSheet.absoluteFill, styles.layer]}>
+    <View
+      testID="crosshair"
+      style={[
+        StyleSheet.absoluteFill,
+        styles.layer,
+        { transform: [{ scale: frame.magnification }] },
+      ]}
+    >
       <View
         style={[
           styles.line,
@@ -49,7 +56,7 @@ export default function Crosshair({
 }
 
 const styles = StyleSheet.create({
-  layer: { pointerEvents: 'none' },
+  layer: { pointerEvents: 'none', transformOrigin: 'top left' },
   line: {
     position: 'absolute',
     width: 1,

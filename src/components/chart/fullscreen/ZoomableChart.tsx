@@ -24,7 +24,7 @@ export default function ZoomableChart({ title, content }: Props): ReactElement {
   const frame = useFrame(content, size.width, size.height);
   const { gesture, viewport, crosshair, show } = useChartGestures(
     window,
-    frame.plotWidth,
+    frame,
   );
   const layout = useChartLayout(content, frame, viewport);
   const { timeline } = layout.plot;
