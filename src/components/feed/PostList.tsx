@@ -41,7 +41,11 @@ export default function PostList({
   const { mayWrite } = useSocialLink();
   const [menuPost, setMenuPost] = useState<Post | null>(null);
   const scroller = useRef<FlashListRef<Post>>(null);
-  useScrollToTop(scroller);
+  // A glide would stop short, at the first row whose height is corrected.
+  const top = useRef({
+    scrollToTop: () => scroller.current?.scrollToTop({ animated: false }),
+  });
+  useScrollToTop(top);
   const renderPost = useCallback(
     (item: Post) => (
       <PostCard
