@@ -12,7 +12,7 @@ import {
 } from './support/chart';
 import { goBack } from './support/lists';
 import { expect, test } from './support/test';
-import { centreOf, touch } from './support/touch';
+import { centreOf, drag, touch } from './support/touch';
 
 const chosen = (page, name) =>
   page.getByRole('tab', { name, exact: true, selected: true });
@@ -197,6 +197,23 @@ test('levels follow a dragged handle, which moves neither the page nor a price p
   await expect(level(page, 0.5, '150.00')).toBeVisible();
   await button(page, 'Undo').tap();
   await expect(level(page, 0.5, '160.00')).toBeVisible();
+});
+
+test('of two handles that stand close together, the one under the finger moves', async ({
+  page,
+}) => {
+  await openChart(page, 'MSFT');
+  await choose(page, 'Custom');
+  await expect(part(page, 'swing-high')).toContainText('23 Sep 2025');
+  await openTab(page, '5Y');
+  await expect(part(page, 'price-chart')).toContainText('2023');
+  const knobOf = end => centreOf(part(page, `handle-${end}`).locator('svg'));
+  const [low, high] = [await knobOf('low'), await knobOf('high')];
+  expect(Math.max(high.x - low.x, low.y - high.y)).toBeLessThan(22);
+
+  await drag(page, low, { x: low.x + 24, y: low.y });
+  await expect(part(page, 'swing-low')).toContainText('2026');
+  await expect(part(page, 'swing-high')).toContainText('23 Sep 2025');
 });
 
 test('indicators warm up on earlier bars, take new periods, and say when data is short', async ({

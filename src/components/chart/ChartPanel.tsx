@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { pointOf } from '../../domain/chart/levelMarks';
 import { clamp } from '../../domain/chart/viewport';
 import type { Swing } from '../../domain/swing';
 import type { HandleDrag } from '../../hooks/chart/useHandleDrag';
@@ -11,7 +10,7 @@ import Deferred from '../common/Deferred';
 import ChartPlaceholder from './ChartPlaceholder';
 import type { ChartLayout } from './drawing/useChartLayout';
 import PriceChart from './PriceChart';
-import SwingHandle from './SwingHandle';
+import SwingHandles from './SwingHandles';
 
 type Props = {
   chart: MainChart;
@@ -33,10 +32,7 @@ export default function ChartPanel({
     clamp(useWindowDimensions().height * 0.42, 280, 420),
   );
 
-  const renderControls = ({
-    plot,
-    frame: { magnification },
-  }: ChartLayout): ReactElement => (
+  const renderControls = (layout: ChartLayout): ReactElement => (
     <>
       <Pressable
         role="button"
@@ -44,21 +40,11 @@ export default function ChartPanel({
         onPress={onOpen}
         style={StyleSheet.absoluteFill}
       />
-      {ownSwing &&
-        (['low', 'high'] as const).map(end => {
-          const { x, y } = pointOf(plot, ownSwing, end);
-          return (
-            <Deferred key={end}>
-              <SwingHandle
-                end={end}
-                x={clamp(x, 0, plot.timeline.width) * magnification}
-                y={y * magnification}
-                onDrag={to => drag.move(end, plot.timeline, to / magnification)}
-                onDrop={drag.drop}
-              />
-            </Deferred>
-          );
-        })}
+      {ownSwing && (
+        <Deferred>
+          <SwingHandles layout={layout} swing={ownSwing} drag={drag} />
+        </Deferred>
+      )}
     </>
   );
 

@@ -8,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { Point } from '../../domain/chart/shapes';
 import type { SwingEnd } from '../../domain/swing';
 import { colors, corner, TAP_TARGET } from '../../theme';
 
@@ -17,6 +18,8 @@ type Props = {
   end: SwingEnd;
   x: number;
   y: number;
+  /** From the knob to the middle of its target. */
+  offset: Point;
   onDrag: (x: number) => void;
   onDrop: () => void;
 };
@@ -26,6 +29,7 @@ export default function SwingHandle({
   end,
   x,
   y,
+  offset,
   onDrag,
   onDrop,
 }: Props): ReactElement {
@@ -55,9 +59,20 @@ export default function SwingHandle({
         aria-hidden
         testID={`handle-${end}`}
         collapsable={false}
-        style={[styles.centred, styles.target, { left: x, top: y }]}
+        style={[
+          styles.centred,
+          styles.target,
+          { left: x + offset.x, top: y + offset.y },
+        ]}
       >
-        <Animated.View style={[styles.centred, styles.knob, grown]}>
+        <Animated.View
+          style={[
+            styles.centred,
+            styles.knob,
+            { left: -offset.x, top: -offset.y },
+            grown,
+          ]}
+        >
           <ChevronsLeftRight size={14} color={colors.onFill} />
         </Animated.View>
       </View>
@@ -78,5 +93,6 @@ const styles = StyleSheet.create({
     height: KNOB,
     borderRadius: corner.round,
     backgroundColor: colors.gold,
+    pointerEvents: 'none',
   },
 });
