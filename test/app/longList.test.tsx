@@ -52,3 +52,25 @@ test.each([
     expect(screen.getAllByText(/^Row/)).toHaveLength(after);
   },
 );
+
+test('a size that arrives after its row has gone does no harm', async () => {
+  const listOf = length => (
+    <LongList
+      data={rowsOf(length)}
+      usualRowHeight={100}
+      renderRow={row => <Text>{row.name}</Text>}
+    />
+  );
+  render(listOf(6));
+  let cell = screen.getByText('Row 5');
+  while (!cell.props.onLayout) {
+    cell = cell.parent;
+  }
+  const { onLayout } = cell.props;
+
+  screen.rerender(listOf(2));
+  await act(async () =>
+    onLayout({ nativeEvent: { layout: { width: 400, height: 120 } } }),
+  );
+  expect(screen.getAllByText(/^Row/)).toHaveLength(2);
+});

@@ -13,6 +13,7 @@ import {
 } from 'react';
 import { useIsConcealed } from '../../hooks/useIsConcealed';
 import Deferred from './Deferred';
+import ListCell from './ListCell';
 
 /** Each row that is drawn beyond the screen slows the list's opening. */
 const DRAW_AHEAD = 120;
@@ -49,6 +50,7 @@ export default function LongList<Row>(
   return useIsConcealed() ? null : (
     <FlashList
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       drawDistance={Math.max(DRAW_AHEAD, usualRowHeight)}
       {...list}
     />
