@@ -216,6 +216,25 @@ test('of two handles that stand close together, the one under the finger moves',
   await expect(part(page, 'swing-high')).toContainText('23 Sep 2025');
 });
 
+test('a ticked indicator comes off at a tap, and one with other periods can be added again', async ({
+  page,
+}) => {
+  const pickAverage = () =>
+    pickIndicator(page, 'sma', /^Simple Moving Average/i);
+  await openChart(page, 'MSFT');
+  await button(page, 'Indicators').tap();
+  await pickAverage();
+  await button(page, /^Change SMA/).tap();
+  await page.getByRole('textbox', { name: 'Period' }).fill('50');
+  await button(page, 'Save').tap();
+  await pickAverage();
+  await expect(part(page, 'legend')).toHaveText(
+    /^SMA 50\s+[\d.]+SMA 20\s+[\d.]+$/,
+  );
+  await pickAverage();
+  await expect(part(page, 'legend')).toHaveText(/^SMA 50\s+[\d.]+$/);
+});
+
 test('indicators warm up on earlier bars, take new periods, and say when data is short', async ({
   page,
 }) => {

@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import {
   describeIndicator,
   type ChosenIndicator,
@@ -40,7 +41,16 @@ export default function IndicatorsSheet({ onClose }: Props): ReactElement {
     setEditing(null);
   }
 
-  function add(indicator: Indicator): void {
+  // One whose periods were changed loses its tick, so it can be added again.
+  const ticked = chosen.filter(({ indicator, parameters }) =>
+    shallowEqual(parameters, defaultParameters(indicator)),
+  );
+
+  function toggle(indicator: Indicator): void {
+    const shown = ticked.find(one => one.indicator === indicator);
+    if (shown) {
+      return save(chosen.filter(one => one !== shown));
+    }
     const overlays = chosen.filter(one => one.indicator.place === 'overlay');
     if (indicator.place === 'overlay' && overlays.length >= MOST_OVERLAYS) {
       return showToast(
@@ -102,8 +112,8 @@ export default function IndicatorsSheet({ onClose }: Props): ReactElement {
   return (
     <Sheet tall title="Indicators" onClose={onClose}>
       <IndicatorSearch
-        chosenIds={chosen.map(one => one.indicator.id)}
-        onPick={add}
+        chosenIds={ticked.map(one => one.indicator.id)}
+        onPick={toggle}
         header={chosen.length > 0 ? onChart : undefined}
       />
     </Sheet>
