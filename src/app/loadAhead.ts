@@ -13,6 +13,9 @@ const LIBRARIES = [
   () => useForm,
   () => zodResolver,
   () => require('../domain/indicators').INDICATORS,
+  () => require('../store/userData/edits'),
+  () => require('papaparse'),
+  () => require('../domain/social/postLength').postLength('', 0),
 ];
 // Firestore, the chat and the calendar wait until they are used.
 const [chart, ...others] = Object.values(SCREENS).filter(

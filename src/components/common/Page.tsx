@@ -51,9 +51,11 @@ export default function Page({
             {body}
           </ScrollView>
         )}
-        {footer ? (
-          <View style={[layouts.ruleAbove, styles.footer]}>{footer}</View>
-        ) : null}
+        <Deferred>
+          {footer ? (
+            <View style={[layouts.ruleAbove, styles.footer]}>{footer}</View>
+          ) : null}
+        </Deferred>
       </View>
     </KeyboardAvoidingView>
   );

@@ -55,13 +55,11 @@ export default function ChartScreen({
       header={<ChartHeader symbol={symbol} />}
       footer={
         sequence.length > 1 && (
-          <Deferred>
-            <SequenceBar
-              symbol={symbol}
-              sequence={sequence}
-              onStep={next => navigation.setParams({ ...AS_SAVED, ...next })}
-            />
-          </Deferred>
+          <SequenceBar
+            symbol={symbol}
+            sequence={sequence}
+            onStep={next => navigation.setParams({ ...AS_SAVED, ...next })}
+          />
         )
       }
     >
