@@ -18,7 +18,18 @@ const root = __dirname.replace(/\W/g, '\\$&');
 const config = mergeConfig(getDefaultConfig(__dirname), {
   // Babel writes the settings into the code, so cached output is only good for the same ones.
   cacheVersion: JSON.stringify(builtInSettings.sort()),
-  resolver: { blockList: [new RegExp(`^${root}.(build|\\.dev)\\b`)] },
+  resolver: {
+    blockList: [new RegExp(`^${root}.(build|\\.dev)\\b`)],
+    // The app imports this and its resolvers require it, which would bundle both of its builds.
+    resolveRequest: (context, name, platform) =>
+      context.resolveRequest(
+        name === 'react-hook-form'
+          ? { ...context, isESMImport: true }
+          : context,
+        name,
+        platform,
+      ),
+  },
 });
 
 module.exports = withSentryConfig(config, {
