@@ -51,11 +51,11 @@ export default function Page({
             {body}
           </ScrollView>
         )}
-        <Deferred>
-          {footer ? (
+        {footer ? (
+          <Deferred>
             <View style={[layouts.ruleAbove, styles.footer]}>{footer}</View>
-          ) : null}
-        </Deferred>
+          </Deferred>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );

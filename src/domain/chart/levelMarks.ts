@@ -143,10 +143,11 @@ export function levelMarksOf(
     );
     return Math.max(clear <= rightmost ? clear : 0, rightOf(leftEndLabels, y));
   });
+  // Where all have to move, they stay in one column.
+  const column = swingIsAtLeft ? Math.max(...lefts) : null;
   const labels = shown.map(({ ratio, price }, index) => ({
     text: texts[index],
-    // Where all have to move, they stay in one column.
-    x: swingIsAtLeft ? Math.max(...lefts) : lefts[index],
+    x: column ?? lefts[index],
     y: rows[index],
     width: widths[index],
     golden: isGolden(ratio),

@@ -41,6 +41,10 @@ export default function IndicatorsSheet({ onClose }: Props): ReactElement {
     setEditing(null);
   }
 
+  function remove(unwanted: ChosenIndicator): void {
+    save(chosen.filter(one => one !== unwanted));
+  }
+
   // One whose periods were changed loses its tick, so it can be added again.
   const ticked = chosen.filter(({ indicator, parameters }) =>
     shallowEqual(parameters, defaultParameters(indicator)),
@@ -49,7 +53,7 @@ export default function IndicatorsSheet({ onClose }: Props): ReactElement {
   function toggle(indicator: Indicator): void {
     const shown = ticked.find(one => one.indicator === indicator);
     if (shown) {
-      return save(chosen.filter(one => one !== shown));
+      return remove(shown);
     }
     const overlays = chosen.filter(one => one.indicator.place === 'overlay');
     if (indicator.place === 'overlay' && overlays.length >= MOST_OVERLAYS) {
@@ -102,7 +106,7 @@ export default function IndicatorsSheet({ onClose }: Props): ReactElement {
               bare
               icon={X}
               label={`Remove ${name}`}
-              onPress={() => save(chosen.filter(other => other !== one))}
+              onPress={() => remove(one)}
             />
           </View>
         );
