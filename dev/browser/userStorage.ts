@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { extent } from 'd3-array';
+import { extent, groups } from 'd3-array';
 import { openDB } from 'idb';
 import type { KeyValueStore } from '../../src/platform/storage';
 
@@ -11,13 +11,21 @@ const database = openDB(NAME, 1, {
 });
 
 async function getMany(keys: string[]): Promise<Record<string, string | null>> {
-  const span = IDBKeyRange.bound(...(extent(keys) as [string, string]));
   const { store } = (await database).transaction(TABLE);
-  const [found, texts] = await Promise.all([
-    store.getAllKeys(span),
-    store.getAll(span),
-  ]);
-  const saved = new Map(found.map((key, index) => [key, texts[index]]));
+  // One span for all the keys would take in every folder that sorts between them.
+  const spans = groups(keys, key => key.split('/')[0]).map(([, folder]) =>
+    IDBKeyRange.bound(...(extent(folder) as [string, string])),
+  );
+  const found = await Promise.all(
+    spans.map(span =>
+      Promise.all([store.getAllKeys(span), store.getAll(span)]),
+    ),
+  );
+  const saved = new Map(
+    found.flatMap(([names, texts]) =>
+      names.map((name, index) => [name, texts[index]]),
+    ),
+  );
   return Object.fromEntries(keys.map(key => [key, saved.get(key) ?? null]));
 }
 
