@@ -4,14 +4,11 @@ import { PriceCache } from '../api/market/PriceCache';
 import { startAccountWatch } from '../store/accountSlice';
 import { startLock } from '../store/lock/lockSetup';
 import { startMessages } from '../store/messages/startMessages';
+import { openStore } from '../store/openStore';
 import { DeviceRecords } from '../store/persistence/DeviceRecords';
-import {
-  keepDeviceSlicesSaved,
-  loadDeviceSlices,
-} from '../store/persistence/deviceSlices';
 import { keepPurchaseChecked } from '../store/purchaseChecks';
 import { startSocialLinking } from '../store/socialLinking';
-import { createStore } from '../store/store';
+import { openUsersData } from '../store/userData/owners';
 import { startUserData } from '../store/userData/startUserData';
 import { showToast } from '../utils/showToast';
 import { followDevice } from './followDevice';
@@ -35,16 +32,15 @@ export async function launch(services: Services): Promise<Runtime> {
     },
   });
 
-  const store = createStore(
-    { services, records },
-    await loadDeviceSlices(records),
-  );
-  const runtime = { services, store, records, queryClient, market };
-  keepDeviceSlicesSaved(store, records);
-  await store.dispatch(startLock());
   loadFirstScreen();
-  await store.dispatch(startUserData(store));
+  const store = await openStore({ services, records });
+  await Promise.all([
+    store.dispatch(startLock()),
+    store.dispatch(openUsersData()),
+  ]);
 
+  const runtime = { services, store, records, queryClient, market };
+  store.dispatch(startUserData(store));
   followDevice(runtime);
   market.quotes.restore();
   store.dispatch(startAccountWatch());

@@ -1,11 +1,7 @@
 import { RequestError } from '../../src/api/RequestError';
 import { userChanged } from '../../src/store/accountSlice';
 import { DeviceRecords } from '../../src/store/persistence/DeviceRecords';
-import {
-  keepDeviceSlicesSaved,
-  loadDeviceSlices,
-} from '../../src/store/persistence/deviceSlices';
-import { createStore } from '../../src/store/store';
+import { openStore } from '../../src/store/openStore';
 import { addSymbols, createList } from '../../src/store/userData/edits';
 import {
   selectList,
@@ -13,6 +9,7 @@ import {
   selectNote,
   symbolsOf,
 } from '../../src/store/userData/selectors';
+import { openUsersData } from '../../src/store/userData/owners';
 import { startUserData } from '../../src/store/userData/startUserData';
 import { createMemoryStorage } from '../fakes/memoryStorage';
 
@@ -114,13 +111,10 @@ export async function launchPhone(
         },
       },
     };
-    const store = createStore(
-      { services, records },
-      await loadDeviceSlices(records),
-    );
+    const store = await openStore({ services, records });
     Object.assign(run, { store, records });
-    keepDeviceSlicesSaved(store, records);
-    await store.dispatch(startUserData(store));
+    await store.dispatch(openUsersData());
+    store.dispatch(startUserData(store));
   }
 
   await launch();

@@ -1,13 +1,8 @@
 import type { AppStore, AppThunk } from '../store';
 import { startSync } from '../sync/startSync';
 import { openUsersData, selectUid } from './owners';
-import {
-  changedRecords,
-  keepOnlyVisitsOf,
-  loadUserData,
-} from './savedUserData';
+import { changedRecords, keepOnlyVisitsOf } from './savedUserData';
 import { selectLists, selectOwner } from './selectors';
-import { opened } from './userDataSlice';
 
 const REOPEN_MS = 5000;
 
@@ -44,11 +39,9 @@ function followUser(subscribe: AppStore['subscribe']): AppThunk {
   };
 }
 
-/** Opens the last user's data from the device, then keeps it saved and synced. Waits for no network. */
-export function startUserData(store: AppStore): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, tools) => {
-    dispatch(opened(await loadUserData(tools.records, null)));
-    await dispatch(openUsersData());
+/** Keeps the open data saved and synced, and changes it with the user. */
+export function startUserData(store: AppStore): AppThunk {
+  return (dispatch, _getState, tools) => {
     dispatch(keepSaved(store.subscribe));
     dispatch(followUser(store.subscribe));
     startSync(store, tools);
