@@ -93,8 +93,8 @@ export const barsReplySchema = z.object({
   /** The exchange's offset from UTC at `fetchedAt`, in minutes. */
   utcOffset: z.number(),
   /**
-   * The next regular open, or the time by which the next close is final. Until
-   * then no daily bar appears or changes, but for that of an open session.
+   * Until then no daily bar appears or changes, but for that of an open session,
+   * and the exchange's date, from which ranges count back, stays the same.
    */
   settledUntil: z.iso.datetime(),
   fetchedAt: z.iso.datetime(),

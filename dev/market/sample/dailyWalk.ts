@@ -6,10 +6,8 @@ import {
   isWeekend,
   type Day,
 } from '../../../functions/src/market/clock/days';
-import {
-  exchangeOf,
-  type Exchange,
-} from '../../../functions/src/market/clock/exchanges';
+import { exchangeOf } from '../../../functions/src/market/clock/exchanges';
+import type { Exchange } from '../../../functions/src/market/clock/schedule';
 import type { SampleInstrument } from './instruments';
 import { roundPrice } from './prices';
 import { seededRandom } from './random';

@@ -35,37 +35,51 @@ const fakeOf = symbols =>
     ),
   );
 
-test('the scan and the chart give the same levels for every sample symbol', async () => {
-  const proxy = await startLocalMarket({ now: () => NOW });
-  const marketData = createMarketData(
-    createHttpClient({ functionsUrl: proxy.url }),
-  );
-  const [scanning, charting] = [
-    createMarket(marketData),
-    createMarket(marketData),
-  ];
-  await scanning.refreshQuotes(SAMPLE_SYMBOLS, 5000);
-  const onChart = {};
-  for (const symbol of SAMPLE_SYMBOLS) {
-    const history = await charting.histories.update({
-      symbol,
-      interval: '1d',
-      from: fetchDateOf('6M', NOW, 300),
-    });
-    onChart[symbol] = seriesOf(history, '6M', scanning.quotes.get(symbol));
-  }
-  for (const trend of ['up', 'down', 'own']) {
-    for (const { target, reading } of await scan(scanning, SAMPLE_SYMBOLS, {
-      trend,
-    })) {
-      expect(levelsOf(reading.swing)).toHaveLength(7);
-      expect(reading.swing).toEqual(
-        chooseSwing(onChart[target.symbol], reading.trend),
-      );
+test.each([
+  ['in a session', NOW, NOW],
+  [
+    'the morning after a scan',
+    Date.parse('2026-03-12T01:00:00Z'),
+    Date.parse('2026-03-12T11:00:00Z'),
+  ],
+])(
+  'the scan and the chart give the same levels for every sample symbol, %s',
+  async (_, earlier, later) => {
+    let now = earlier;
+    const proxy = await startLocalMarket({ now: () => now });
+    const marketData = createMarketData(
+      createHttpClient({ functionsUrl: proxy.url }),
+    );
+    const [scanning, charting] = [
+      createMarket(marketData),
+      createMarket(marketData),
+    ];
+    await scan(scanning, SAMPLE_SYMBOLS, { now });
+    now = later;
+    await scanning.refreshQuotes(SAMPLE_SYMBOLS, 5000);
+    const onChart = {};
+    for (const symbol of SAMPLE_SYMBOLS) {
+      const history = await charting.histories.update({
+        symbol,
+        interval: '1d',
+        from: fetchDateOf('6M', now, 300),
+      });
+      onChart[symbol] = seriesOf(history, '6M', scanning.quotes.get(symbol));
     }
-  }
-  await proxy.close();
-});
+    for (const trend of ['up', 'down', 'own']) {
+      for (const { target, reading } of await scan(scanning, SAMPLE_SYMBOLS, {
+        trend,
+        now,
+      })) {
+        expect(levelsOf(reading.swing)).toHaveLength(7);
+        expect(reading.swing).toEqual(
+          chooseSwing(onChart[target.symbol], reading.trend),
+        );
+      }
+    }
+    await proxy.close();
+  },
+);
 
 test('a second scan on the same day fetches nothing, even after a restart', async () => {
   const [fake, storage] = [fakeOf(['A', 'B']), createMemoryStorage()];

@@ -6,8 +6,9 @@ import type {
 } from '../../../../contracts/market';
 import { DAY_MS } from '../../durations';
 import { dayFromIso, isoFromTime, type Day } from '../clock/days';
-import { exchangeOf, type Exchange } from '../clock/exchanges';
+import { exchangeOf } from '../clock/exchanges';
 import { localDayAt, offsetAt } from '../clock/localTime';
+import type { Exchange } from '../clock/schedule';
 import { sessionOfTrade, settledUntil } from '../clock/sessions';
 import { INTRADAY_BAR_MS, mergeBars } from './bar';
 import { findStrayPrints } from './strayPrints';

@@ -2,51 +2,24 @@ import {
   exchangeSuffixOf,
   type ExchangeSuffix,
 } from '../../../../contracts/symbol';
-import { FRIDAY, isWeekend, weekdayOf, type Day } from './days';
-import { newYorkDayKind } from './newYorkCalendar';
-
-/** From and until, in minutes after local midnight. */
-export type Span = readonly [number, number];
-
-export type Hours = { regular: Span; lunch?: Span; extended?: Span };
-
-export type Exchange = {
-  zone: string;
-  /** Null on a day with no session. */
-  hoursOn: (day: Day) => Hours | null;
-  /** Where this is false, only the absence of bars reveals a holiday. */
-  knowsHolidays: boolean;
-  /** Minutes before midnight at which the next trading date begins. */
-  eveningStart?: number;
-};
-
-function span(text: string): Span {
-  const [fromHour, fromMinute, toHour, toMinute] = text
-    .split(/[:-]/)
-    .map(Number);
-  return [fromHour * 60 + fromMinute, toHour * 60 + toMinute];
-}
-
-function onWeekdays(zone: string, regular: string, lunch?: string): Exchange {
-  const hours = {
-    regular: span(regular),
-    lunch: lunch ? span(lunch) : undefined,
-  };
-  return {
-    zone,
-    hoursOn: day => (isWeekend(day) ? null : hours),
-    knowsHolidays: false,
-  };
-}
-
-function onNewYorkDays(zone: string, full: Hours, half: Hours): Exchange {
-  const hours = { full, half, closed: null };
-  return {
-    zone,
-    hoursOn: day => hours[newYorkDayKind(day)],
-    knowsHolidays: true,
-  };
-}
+import { FRIDAY, isWeekend, weekdayOf } from './days';
+import {
+  christmasEve,
+  decemberEves,
+  germanYearEnd,
+  holyWednesday,
+  hongKongEves,
+  observedDecemberEves,
+  swedishEves,
+} from './halfDays';
+import {
+  onNewYorkDays,
+  onWeekdays,
+  span,
+  withHalfDays,
+  withNewYorkSummer,
+  type Exchange,
+} from './schedule';
 
 const US_STOCKS = onNewYorkDays(
   'America/New_York',
@@ -87,24 +60,60 @@ const CRYPTO: Exchange = {
   knowsHolidays: true,
 };
 
+const TORONTO = withHalfDays(
+  onWeekdays('America/Toronto', '09:30-16:00'),
+  christmasEve,
+  '09:30-13:00',
+);
+
+const EURONEXT = withHalfDays(
+  onWeekdays('Europe/Paris', '09:00-17:30'),
+  decemberEves,
+  '09:00-14:05',
+);
+
 const BY_SUFFIX: Record<ExchangeSuffix, Exchange> = {
-  TO: onWeekdays('America/Toronto', '09:30-16:00'),
-  V: onWeekdays('America/Toronto', '09:30-16:00'),
-  L: onWeekdays('Europe/London', '08:00-16:30'),
-  DE: onWeekdays('Europe/Berlin', '09:00-17:30'),
-  F: onWeekdays('Europe/Berlin', '08:00-22:00'),
-  PA: onWeekdays('Europe/Paris', '09:00-17:30'),
-  AS: onWeekdays('Europe/Amsterdam', '09:00-17:30'),
-  BR: onWeekdays('Europe/Brussels', '09:00-17:30'),
+  TO: TORONTO,
+  V: TORONTO,
+  L: withHalfDays(
+    onWeekdays('Europe/London', '08:00-16:30'),
+    observedDecemberEves,
+    '08:00-12:30',
+  ),
+  DE: withHalfDays(
+    onWeekdays('Europe/Berlin', '09:00-17:30'),
+    germanYearEnd,
+    '09:00-14:00',
+  ),
+  F: withHalfDays(
+    onWeekdays('Europe/Berlin', '08:00-22:00'),
+    germanYearEnd,
+    '08:00-14:00',
+  ),
+  PA: EURONEXT,
+  AS: EURONEXT,
+  BR: EURONEXT,
   MI: onWeekdays('Europe/Rome', '09:00-17:30'),
   MC: onWeekdays('Europe/Madrid', '09:00-17:30'),
   SW: onWeekdays('Europe/Zurich', '09:00-17:30'),
-  ST: onWeekdays('Europe/Stockholm', '09:00-17:30'),
-  OL: onWeekdays('Europe/Oslo', '09:00-16:20'),
+  ST: withHalfDays(
+    onWeekdays('Europe/Stockholm', '09:00-17:30'),
+    swedishEves,
+    '09:00-13:00',
+  ),
+  OL: withHalfDays(
+    onWeekdays('Europe/Oslo', '09:00-16:20'),
+    holyWednesday,
+    '09:00-13:00',
+  ),
   CO: onWeekdays('Europe/Copenhagen', '09:00-17:00'),
   HE: onWeekdays('Europe/Helsinki', '10:00-18:30'),
   T: onWeekdays('Asia/Tokyo', '09:00-15:30', '11:30-12:30'),
-  HK: onWeekdays('Asia/Hong_Kong', '09:30-16:00', '12:00-13:00'),
+  HK: withHalfDays(
+    onWeekdays('Asia/Hong_Kong', '09:30-16:00', '12:00-13:00'),
+    hongKongEves,
+    '09:30-12:00',
+  ),
   SS: onWeekdays('Asia/Shanghai', '09:30-15:00', '11:30-13:00'),
   SZ: onWeekdays('Asia/Shanghai', '09:30-15:00', '11:30-13:00'),
   KS: onWeekdays('Asia/Seoul', '09:00-15:30'),
@@ -112,10 +121,24 @@ const BY_SUFFIX: Record<ExchangeSuffix, Exchange> = {
   SI: onWeekdays('Asia/Singapore', '09:00-17:00', '12:00-13:00'),
   BO: onWeekdays('Asia/Kolkata', '09:15-15:30'),
   NS: onWeekdays('Asia/Kolkata', '09:15-15:30'),
-  AX: onWeekdays('Australia/Sydney', '10:00-16:00'),
-  NZ: onWeekdays('Pacific/Auckland', '10:00-16:45'),
-  SA: onWeekdays('America/Sao_Paulo', '10:00-18:00'),
-  MX: onWeekdays('America/Mexico_City', '08:30-15:00'),
+  AX: withHalfDays(
+    onWeekdays('Australia/Sydney', '10:00-16:00'),
+    observedDecemberEves,
+    '10:00-14:10',
+  ),
+  NZ: withHalfDays(
+    onWeekdays('Pacific/Auckland', '10:00-16:45'),
+    observedDecemberEves,
+    '10:00-12:45',
+  ),
+  SA: withNewYorkSummer(
+    onWeekdays('America/Sao_Paulo', '10:00-18:00'),
+    '10:00-17:00',
+  ),
+  MX: withNewYorkSummer(
+    onWeekdays('America/Mexico_City', '08:30-15:00'),
+    '07:30-14:00',
+  ),
 };
 
 const TREASURY_YIELDS = onWeekdays('America/Chicago', '07:20-14:00');

@@ -13,7 +13,7 @@ const offsetsByZone: Record<string, Record<Day, number>> = {};
  * Minutes ahead of UTC. One slow look-up serves a whole day, because clocks
  * change early on a Sunday, when no exchange is trading.
  */
-function offsetOn(zone: string, day: Day): number {
+export function offsetOn(zone: string, day: Day): number {
   const offsets = (offsetsByZone[zone] ??= {});
   offsets[day] ??= dayjs(day * DAY_MS + 12 * HOUR_MS)
     .tz(zone)

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../durations';
+import { onOrAfter, yearly } from './dateRules';
 import {
   MONDAY,
   SATURDAY,
@@ -26,29 +26,12 @@ const ONE_OFF_CLOSURES = [
   '2025-01-09',
 ].map(dayFromIso);
 
-function onOrAfter(weekday: number, day: Day): Day {
-  return day + ((weekday - weekdayOf(day) + 7) % 7);
-}
-
 function observed(day: Day): Day {
   const weekday = weekdayOf(day);
   return day + Number(weekday === SUNDAY) - Number(weekday === SATURDAY);
 }
 
-/** The Gregorian calendar's Easter full moon, as a date in March that may pass 31. */
-function paschalMoon(year: number): number {
-  const century = Math.floor(year / 100);
-  const cycle = year % 19;
-  const shift =
-    Math.floor((3 * century + 3) / 4) - Math.floor((8 * century + 13) / 25);
-  const age = (19 * cycle + 15 + shift) % 30;
-  return 21 + age - Math.floor((age + Math.floor(cycle / 11)) / 29);
-}
-
-function specialDaysOf(year: number): Map<Day, DayKind> {
-  const date = (month: number, dayOfMonth: number): Day =>
-    Date.UTC(year, month - 1, dayOfMonth) / DAY_MS;
-  const easter = onOrAfter(SUNDAY, date(3, paschalMoon(year) + 1));
+const specialDaysAround = yearly(({ year, date, easter }) => {
   const thanksgiving = onOrAfter(THURSDAY, date(11, 22));
   const holidays = {
     // On a Saturday it closes nothing: the Friday belongs to the old year.
@@ -71,15 +54,10 @@ function specialDaysOf(year: number): Map<Day, DayKind> {
     days.set(day, 'closed');
   }
   return days;
-}
-
-const specialDaysByYear: Record<number, Map<Day, DayKind>> = {};
+});
 
 export function newYorkDayKind(day: Day): DayKind {
-  if (isWeekend(day)) {
-    return 'closed';
-  }
-  const year = new Date(day * DAY_MS).getUTCFullYear();
-  specialDaysByYear[year] ??= specialDaysOf(year);
-  return specialDaysByYear[year].get(day) ?? 'full';
+  return isWeekend(day)
+    ? 'closed'
+    : (specialDaysAround(day).get(day) ?? 'full');
 }

@@ -1,8 +1,8 @@
 import type { Session, TradingSession } from '../../../../contracts/market';
 import { DAY_MS, MINUTE_MS } from '../../durations';
 import { type Day } from './days';
-import type { Exchange, Hours, Span } from './exchanges';
 import { localDayAt, offsetAt, timeOn } from './localTime';
+import type { Exchange, Hours, Span } from './schedule';
 
 /** Long enough for a closing auction to come through a feed that is 20 minutes late. */
 const SETTLING_MS = 40 * MINUTE_MS;
@@ -89,11 +89,16 @@ export function sessionOfTrade(
   return minuteOf(exchange, day, time) < OVERNIGHT_START ? 'post' : 'pre';
 }
 
-/** The next regular open, or the time by which the next close is final. */
+/**
+ * The next regular open, the time by which the next close is final, or the
+ * exchange's midnight, when each range's first date moves on: whichever is first.
+ */
 export function settledUntil(exchange: Exchange, time: number): number {
   const { day, finalAt } = latestSession(exchange, time);
   const { opensAt } = findSession(exchange, day + 1, 1);
-  return time < finalAt ? Math.min(finalAt, opensAt) : opensAt;
+  const wallTime = time + offsetAt(exchange.zone, time) * MINUTE_MS;
+  const midnight = time + DAY_MS - (wallTime % DAY_MS);
+  return Math.min(opensAt, midnight, time < finalAt ? finalAt : Infinity);
 }
 
 /** When a price can next move, in any session: `time` itself while they are moving. */

@@ -1,7 +1,7 @@
 import type { Bar } from '../../../../contracts/bar';
 import { DAY_MS } from '../../durations';
 import { type Day } from '../clock/days';
-import type { Exchange } from '../clock/exchanges';
+import type { Exchange } from '../clock/schedule';
 import { latestSession, sessionOfTrade, tradingDayAt } from '../clock/sessions';
 import type { QuoteRow } from '../upstream/rows';
 
