@@ -100,6 +100,17 @@ export function joinHistory(old: History, tail: History): History | null {
   };
 }
 
+/** False if sessions or a split may lie between the two: together they would give levels that never existed. */
+export function leadsUpTo(history: History, quote: Quote): boolean {
+  const last = history.bars.at(-1);
+  return (
+    !last ||
+    Date.parse(quote.fetchedAt) < Date.parse(history.settledUntil) ||
+    quote.tradingDate <= exchangeDate(last) ||
+    quote.close === last.close
+  );
+}
+
 /**
  * Daily bars with today's candle brought up to the quote. A pre- or post-market
  * price never moves it: after the bell only the regular close completes a candle

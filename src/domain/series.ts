@@ -1,6 +1,6 @@
 import type { Bar } from '../../contracts/bar';
 import type { Quote } from '../../contracts/market';
-import { reachesBackTo, withQuote, type History } from './history';
+import { leadsUpTo, reachesBackTo, withQuote, type History } from './history';
 import { regularPrice } from './quote';
 import {
   firstDateOf,
@@ -20,6 +20,8 @@ export type Series = {
   /** The latest price, as this interval sees it: daily bars know no extended hours. */
   price: number;
   live: boolean;
+  /** When its newest figure was fetched. */
+  asOf: string;
 };
 
 /** Null when the history does not reach back far enough to show the whole range. */
@@ -37,7 +39,11 @@ export function seriesOf(
   }
   const { quote, live } = latest;
   const newer =
-    quote && (live || quote.fetchedAt > history.fetchedAt) ? quote : undefined;
+    quote &&
+    (live || quote.fetchedAt > history.fetchedAt) &&
+    leadsUpTo(history, quote)
+      ? quote
+      : undefined;
   const bars = newer ? withQuote(history, newer) : history.bars;
   const quoted =
     newer && (history.interval === '1d' ? regularPrice(newer) : newer.price);
@@ -54,6 +60,7 @@ export function seriesOf(
     window,
     strayCount: strays.length,
     price: quoted ?? bars.at(-1)?.close ?? NaN,
-    live,
+    live: live && newer !== undefined,
+    asOf: (newer ?? history).fetchedAt,
   };
 }

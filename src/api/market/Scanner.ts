@@ -56,20 +56,13 @@ export class Scanner {
       (loaded.shown?.entry !== entry || loaded.shown.row.target !== target)
     ) {
       const { digest, failed } = loaded;
-      // Old bars with a new price would give levels that never existed.
-      const series =
-        digest &&
-        seriesOf(digest, target.range, failed ? { live: false } : entry);
-      const quotedAt = failed ? undefined : entry.quote?.fetchedAt;
-      const asOf = series?.live
-        ? undefined
-        : [digest?.fetchedAt ?? '', quotedAt ?? ''].sort()[1];
+      const series = digest && seriesOf(digest, target.range, entry);
       loaded.shown = {
         entry,
         row: {
           target,
           failed,
-          asOf,
+          asOf: series?.live ? undefined : series?.asOf,
           reading: series ? readSeries(series, target) : undefined,
         },
       };

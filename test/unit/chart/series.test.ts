@@ -122,6 +122,38 @@ describe('today’s candle', () => {
   });
 });
 
+describe('bars that are out of date', () => {
+  const bars = dailyBars([500, 1000]);
+  const withQuote = figures =>
+    seriesOf(historyFromReply(barsReplyOf('A', bars), null), '1M', {
+      quote: quoteOf('A', {
+        fetchedAt: `${figures.tradingDate}T22:00:00.000Z`,
+        ...figures,
+      }),
+      live: true,
+    });
+
+  test.each([
+    ['a split', { tradingDate: '2026-03-12', close: 100, price: 101 }],
+    ['missing days', { tradingDate: '2026-03-18', close: 1100, price: 1090 }],
+  ])('stay as they were after %s, and are not live', (_, figures) => {
+    expect(withQuote(figures)).toMatchObject({
+      bars,
+      price: 1000,
+      live: false,
+      asOf: new Date(NOW).toISOString(),
+    });
+  });
+
+  test.each([
+    ['their own last day', { tradingDate: '2026-03-11', close: 500 }],
+    ['the day after', { tradingDate: '2026-03-12', close: 1000 }],
+  ])('follow a quote of %s', (_, figures) => {
+    const series = withQuote({ ...figures, price: 1010 });
+    expect([series.bars.at(-1).close, series.live]).toEqual([1010, true]);
+  });
+});
+
 test('a history that is too short for the range gives no series, and so no wrong levels', () => {
   const history = historyFromReply(
     barsReplyOf('A', dailyBars([1, 2])),
