@@ -8,7 +8,10 @@ export function readAmount(
   text: string,
   kind: 'price' | 'money',
 ): number | string {
-  const typed = text.replace(/^[\s$€£¥]+|[\s$€£¥]+$/g, '');
+  if (text.includes('£')) {
+    return 'Most London prices are in pence. Leave out the £, and use the chart’s unit.';
+  }
+  const typed = text.replace(/^[\s$€¥]+|[\s$€¥]+$/g, '');
   if (typed === '') {
     return 'Enter a number.';
   }

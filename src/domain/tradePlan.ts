@@ -110,9 +110,13 @@ export function formOfPlan(
   };
 }
 
-export function describeSizing(plan: TradePlan): string {
+export function describeSizing(symbol: string, plan: TradePlan): string {
   const { shares, rewardToRisk } = sizePlan(plan);
-  return `${countOf(shares, 'share')} at ${formatNumber(rewardToRisk, 2)} to 1`;
+  // One contract may hold a thousand units, and no quote says how many.
+  const size = symbol.endsWith('=F')
+    ? `${countOf(shares, 'unit')}, not contracts,`
+    : countOf(shares, 'share');
+  return `${size} at ${formatNumber(rewardToRisk, 2)} to 1`;
 }
 
 export function describePrices(plan: TradePlan, decimals: number): string {
@@ -123,10 +127,11 @@ export function describePrices(plan: TradePlan, decimals: number): string {
 }
 
 export function planAsNote(
+  symbol: string,
   plan: TradePlan,
   decimals: number,
   date: string,
 ): string {
   const loss = formatNumber(sizePlan(plan).loss, 2);
-  return `Trade plan, ${date}\n${describePrices(plan, decimals)}\n${describeSizing(plan)}, risking ${loss}`;
+  return `Trade plan, ${date}\n${describePrices(plan, decimals)}\n${describeSizing(symbol, plan)}, risking ${loss}`;
 }

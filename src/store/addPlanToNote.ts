@@ -13,6 +13,7 @@ export function addPlanToNote(
   return (dispatch, getState, { services }) => {
     const written = selectNote(getState(), symbol)?.body ?? '';
     const text = planAsNote(
+      symbol,
       plan,
       selectSettings(getState()).decimals,
       formatDate(localDate(services.marketClock())),

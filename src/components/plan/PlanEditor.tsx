@@ -26,6 +26,7 @@ const SIDES = [
 const BLANK = { entry: '', stop: '', target: '', risk: '' };
 
 type Props = {
+  symbol: string;
   plan?: TradePlan;
   /** What was typed when the sheet was last closed unsaved. */
   readDraft: () => PlanForm | undefined;
@@ -37,6 +38,7 @@ type Props = {
 };
 
 export default function PlanEditor({
+  symbol,
   plan,
   readDraft,
   swing,
@@ -94,12 +96,11 @@ export default function PlanEditor({
         name="risk"
         label={currency ? `Amount to risk (${currency})` : 'Amount to risk'}
         inputMode="decimal"
-
         onChangeText={text => change('risk', text)}
       />
       {complete && (
         <Card>
-          <PlanSummary plan={complete} />
+          <PlanSummary symbol={symbol} plan={complete} />
         </Card>
       )}
       <Button

@@ -68,7 +68,7 @@ export default memo(function PlanSection({
           >
             <Card>
               <Text>{describePrices(plan, decimals)}</Text>
-              <PlanSummary plan={plan} />
+              <PlanSummary symbol={symbol} plan={plan} />
               <View style={layouts.row}>
                 <Button
                   kind="secondary"
@@ -100,6 +100,7 @@ export default memo(function PlanSection({
           onClose={() => setEditing(false)}
         >
           <PlanEditor
+            symbol={symbol}
             plan={plan}
             swing={swing}
             currency={currency}

@@ -8,14 +8,14 @@ import {
 import FigureGrid from '../common/FigureGrid';
 import Text from '../common/Text';
 
-type Props = { plan: TradePlan };
+type Props = { symbol: string; plan: TradePlan };
 
-export default function PlanSummary({ plan }: Props): ReactElement {
+export default function PlanSummary({ symbol, plan }: Props): ReactElement {
   const { loss, gain, value } = sizePlan(plan);
   return (
     <>
       <Text aria-live="polite" variant="section" tone="gold">
-        {describeSizing(plan)}
+        {describeSizing(symbol, plan)}
       </Text>
       <FigureGrid
         figures={{

@@ -13,10 +13,10 @@ const LONG = {
   risk: '250',
 };
 
-function outcome(changes) {
+function outcome(changes, symbol = 'MSFT') {
   const { data, error } = planFormSchema.safeParse({ ...LONG, ...changes });
   return data
-    ? describeSizing(data)
+    ? describeSizing(symbol, data)
     : error.issues.map(({ path, message }) => `${path}: ${message}`).join(' ');
 }
 
@@ -47,6 +47,14 @@ test.each([
   [{ risk: '' }, 'risk: Enter a number.'],
 ])('%j gives "%s"', (changes, expected) => {
   expect(outcome(changes)).toBe(expected);
+});
+
+test('a future is sized in units, so that nobody buys that many contracts', () => {
+  expect(outcome({}, 'CL=F')).toBe('14 units, not contracts, at 3.68 to 1');
+});
+
+test('pounds are never read as pence', () => {
+  expect(outcome({ risk: '£250' })).toMatch(/^risk: .*pence/);
 });
 
 test.each([

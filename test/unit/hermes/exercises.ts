@@ -112,7 +112,7 @@ export const EXERCISES = {
       risk: '$250',
     };
     return [
-      planAsNote(planFormSchema.parse(form), 2, '2 Jan 2025'),
+      planAsNote('A', planFormSchema.parse(form), 2, '2 Jan 2025'),
       planFormSchema.safeParse({ ...form, side: 'short' }).error.issues,
       readAmount('1.234,50', 'money'),
     ];
