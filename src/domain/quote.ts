@@ -5,7 +5,7 @@ export function regularPrice(quote: Quote): number {
   return quote.regularClose ?? quote.price;
 }
 
-type ExtendedMove = {
+export type ExtendedMove = {
   label: 'Pre' | 'Post';
   price: number;
   change: number;

@@ -1,16 +1,23 @@
-import { button, openTab, part, setAirplaneMode, text } from './support/app';
+import {
+  button,
+  choose,
+  openTab,
+  part,
+  setAirplaneMode,
+  text,
+} from './support/app';
 import { level, openChart, searchField } from './support/chart';
+import { addSymbols, createList } from './support/lists';
+import { overrideQuotes, stopOverriding } from './support/quotes';
 import { expect, test } from './support/test';
 
-const QUOTES = '**/market/quotes?*';
+test.afterEach(stopOverriding);
 
-test('after hours, the header keeps the day’s change and adds the post-market move', async ({
+test('after hours, the header and the scan keep the close and add the post-market move', async ({
   page,
 }) => {
-  await page.route(QUOTES, async route => {
-    const response = await route.fetch();
-    const json = await response.json();
-    Object.assign(json.quotes[0], {
+  await overrideQuotes(page, {
+    RUNG: {
       close: 100,
       regularClose: 105,
       change: 5,
@@ -18,13 +25,58 @@ test('after hours, the header keeps the day’s change and adds the post-market 
       price: 103,
       priceSession: 'post',
       session: 'post',
-    });
-    await route.fulfill({ response, json });
+    },
   });
-  await openChart(page, 'RUNG');
+  await page.goto('/');
+  await createList(page, 'Evening');
+  await addSymbols(page, 'RUNG');
+  await openTab(page, 'Levels');
+  const row = part(part(page, 'scan'), 'level-RUNG');
+  await expect(row).toContainText(/105\.00.*Post 103\.00 \(−1\.90%\)/);
+  await row.tap();
   await expect(part(page, 'quote-header')).toContainText(
     '105.00+5.00 (+5.00%)Post 103.00 −2.00 (−1.90%)Post-market',
   );
+});
+
+test('a quote from after a split leaves the cached levels whole, and dates them', async ({
+  page,
+}) => {
+  await overrideQuotes(page, {
+    RUNG: {
+      price: 17.1,
+      low: 17,
+      close: 17,
+      tradingDate: '2026-03-12',
+      fetchedAt: '2026-03-12T15:00:00.000Z',
+    },
+  });
+  await openChart(page, 'RUNG?trend=down');
+  await expect(part(page, 'quote-header')).toContainText('17.10');
+  await expect(text(page, /Cached bars and levels as of/)).toBeVisible();
+  await expect(level(page, 0)).toBeVisible();
+  await expect(level(page, 0, '17.00')).toHaveCount(0);
+});
+
+test('with refresh off, Refresh renews an intraday chart’s bars with its quote', async ({
+  page,
+}) => {
+  await page.clock.install();
+  await page.goto('/');
+  await openTab(page, 'Settings');
+  await button(page, /^Quote refresh/).tap();
+  await choose(page, 'Off');
+  await openTab(page, 'Home');
+  await part(page, 'market-MSFT').tap();
+  await openTab(page, '1D');
+  await expect(part(page, 'extended-hours')).toBeVisible();
+  await expect(part(page, 'quote-header')).toContainText('Regular hours');
+
+  await page.clock.fastForward('03:00');
+  await expect(text(page, /Cached bars and levels as of/)).toBeVisible();
+  const bars = page.waitForResponse(/bars\?symbol=MSFT&interval=5m/);
+  await button(page, 'Refresh').tap();
+  expect((await bars).ok()).toBe(true);
 });
 
 test('offline after a restart, a chart shows its cached figures with their time', async ({

@@ -1,19 +1,11 @@
 import { expectAccessible } from './support/accessibility';
 import { button, choose, openTab, part, text } from './support/app';
 import { addSymbols, createList, goBack, shownSymbols } from './support/lists';
+import { overrideQuotes, stopOverriding } from './support/quotes';
 import { expect, test } from './support/test';
 import { centreOf, drag, touch } from './support/touch';
 
-/** Lays `figures`, which the test may change, over the market's quotes. */
-const overrideQuotes = (page, figures) =>
-  page.route('**/market/quotes?*', async route => {
-    const response = await route.fetch();
-    const json = await response.json();
-    json.quotes?.forEach(quote => Object.assign(quote, figures[quote.symbol]));
-    await route.fulfill({ response, json });
-  });
-
-test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
+test.afterEach(stopOverriding);
 
 test('acceptance 9: prices refresh every 5 s with 4 decimals, and never move a row under a finger', async ({
   page,

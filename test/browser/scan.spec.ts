@@ -1,6 +1,13 @@
 import { SAMPLE_SYMBOLS } from '../../dev/market/sample/instruments';
 import { newAccount, signIn } from './support/accounts';
-import { button, choose, openTab, part, text } from './support/app';
+import {
+  button,
+  choose,
+  openTab,
+  part,
+  setAirplaneMode,
+  text,
+} from './support/app';
 import {
   closeSheet,
   openChart,
@@ -16,10 +23,13 @@ import {
   openList,
   topToBottom,
 } from './support/lists';
+import { overrideQuotes, stopOverriding } from './support/quotes';
 import { expect, test } from './support/test';
 
 const SIXTY = SAMPLE_SYMBOLS.slice(0, 60);
 const field = (page, name) => page.getByRole('textbox', { name });
+
+test.afterEach(stopOverriding);
 
 async function startWithSixty(page) {
   const { email } = await newAccount({ full: true });
@@ -55,6 +65,25 @@ test('acceptance 8: 50 of 60 charts show, and RSI on 6 months is still set after
   await openTab(page, 'Charts');
   await expect(button(page, 'Indicator: RSI')).toBeVisible();
   await expect(button(page, 'Range: 6 months')).toBeVisible();
+});
+
+test('the 50 charts of a list sorted by change are picked by live prices, not cached ones', async ({
+  page,
+}) => {
+  const mover = SIXTY[59];
+  const figures = { [mover]: { changePct: -50 } };
+  await overrideQuotes(page, figures);
+  await startWithSixty(page);
+  await button(page, /^Sort/).tap();
+  await choose(page, 'Change %');
+  await setAirplaneMode(page, true);
+  await openTab(page, 'Charts');
+  await expect(text(page, 'Not yet sorted by live prices')).toBeVisible();
+
+  figures[mover].changePct = 50;
+  await setAirplaneMode(page, false);
+  await expect(part(page, `chart-${mover}`)).toBeInViewport();
+  await expect(text(page, 'Not yet sorted')).toBeHidden();
 });
 
 test('a whole evening: import, scan, filter, open the first, plan a trade and note it', async ({

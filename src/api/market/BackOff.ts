@@ -1,5 +1,7 @@
 import { RequestError } from '../RequestError';
 
+/** Unless the caller polls at a pace of its own. */
+export const FIRST_WAIT_MS = 5000;
 const LONGEST_WAIT_MS = 60_000;
 /** A timer may fire a little before its time. */
 const TIMER_SLACK_MS = 100;

@@ -1,5 +1,5 @@
 import { inBatches } from '../../domain/batches';
-import { BackOff } from './BackOff';
+import { BackOff, FIRST_WAIT_MS } from './BackOff';
 import { DigestShelf } from './DigestShelf';
 import { HistoryLibrary } from './HistoryLibrary';
 import type { MarketData } from './MarketData';
@@ -29,7 +29,7 @@ export class Market {
 
   async refreshQuotes(
     symbols: readonly string[],
-    everyMs: number,
+    everyMs?: number,
     signal?: AbortSignal,
   ): Promise<void> {
     const due = symbols.filter(
@@ -41,7 +41,7 @@ export class Market {
       }
       try {
         this.quotes.accept(
-          await this.quoteBackOff.attempt(everyMs, () =>
+          await this.quoteBackOff.attempt(everyMs || FIRST_WAIT_MS, () =>
             this.marketData.quotes(batch),
           ),
         );

@@ -4,6 +4,7 @@ import {
   reachesBackTo,
   type History,
 } from '../../domain/history';
+import { extendedMove, type ExtendedMove } from '../../domain/quote';
 import { dateHolding, fetchDateOf } from '../../domain/ranges';
 import {
   markedTimes,
@@ -24,6 +25,8 @@ export type ScanRow = {
   reading?: Reading;
   /** When its figures date from, unless they are live. */
   asOf?: string;
+  /** The reading goes by the regular close, which this trade may have left far behind. */
+  extended?: ExtendedMove | null;
   failed: boolean;
 };
 
@@ -63,6 +66,9 @@ export class Scanner {
           target,
           failed,
           asOf: series?.live ? undefined : series?.asOf,
+          extended: series?.live
+            ? entry.quote && extendedMove(entry.quote)
+            : null,
           reading: series ? readSeries(series, target) : undefined,
         },
       };

@@ -18,6 +18,9 @@ import ListCell from './ListCell';
 /** Each row that is drawn beyond the screen slows the list's opening. */
 const DRAW_AHEAD = 120;
 
+/** For `maintainVisibleContentPosition`, which would scroll after a row that a sort has moved. */
+export const STAY_PUT = { disabled: true };
+
 export type LongListProps<Row> = Omit<FlashListProps<Row>, 'renderItem'> & {
   renderRow: (row: Row) => ReactElement;
   usualRowHeight: number;

@@ -5,12 +5,11 @@ import { LIMITS } from '../../../contracts/limits';
 import type { WatchList } from '../../../contracts/userData';
 import { formatNumber } from '../../domain/format';
 import { defaultParameters, findIndicator } from '../../domain/indicators';
-import { sortSymbols } from '../../domain/watchlists/sorting';
 import { useQuoteRefresh } from '../../hooks/market/useQuoteRefresh';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useSortedOnce } from '../../hooks/watchlists/useSortedOnce';
 import { symbolsOf } from '../../store/userData/selectors';
 import { layouts, space } from '../../theme';
-import LongList from '../common/LongList';
+import LongList, { STAY_PUT } from '../common/LongList';
 import Text from '../common/Text';
 import FreshnessBanner from '../quotes/FreshnessBanner';
 import ChartCard, { heightOfCard } from './ChartCard';
@@ -26,17 +25,10 @@ export default memo(function MultiChartView({ list }: Props): ReactElement {
     multiChartIndicator,
   } = list;
   const navigation = useNavigation();
-  const { quotes } = useRuntime().market;
   const all = symbolsOf(list);
-  // Sorted once: charts that changed places on every tick could not be read.
-  const symbols = useMemo(
-    () =>
-      sortSymbols(all, sort, symbol => quotes.get(symbol).quote).slice(
-        0,
-        LIMITS.multiChartSymbols,
-      ),
-    [all, sort, quotes],
-  );
+  // Charts that changed places on every tick could not be read.
+  const { order, provisional } = useSortedOnce(all, sort);
+  const symbols = order.slice(0, LIMITS.multiChartSymbols);
   const refresh = useQuoteRefresh(symbols);
 
   const settings = useMemo(() => {
@@ -70,6 +62,11 @@ export default memo(function MultiChartView({ list }: Props): ReactElement {
               tone="muted"
             >{`${symbols.length} of ${formatNumber(all.length)}`}</Text>
           )}
+          {provisional && (
+            <Text variant="caption" tone="warning">
+              Not yet sorted by live prices
+            </Text>
+          )}
         </View>
         <FreshnessBanner refresh={refresh} />
       </View>
@@ -77,6 +74,7 @@ export default memo(function MultiChartView({ list }: Props): ReactElement {
         testID="multi-chart"
         data={symbols}
         keyExtractor={symbol => symbol}
+        maintainVisibleContentPosition={STAY_PUT}
         usualRowHeight={heightOfCard(settings)}
         renderRow={symbol => (
           <ChartCard

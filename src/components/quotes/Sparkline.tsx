@@ -3,15 +3,16 @@ import type { ReactElement } from 'react';
 import { memo } from 'react';
 import Svg, { Polyline } from 'react-native-svg';
 import { useSeries } from '../../hooks/market/useSeries';
+import { colors } from '../../theme';
 
 const WIDTH = 84;
 const HEIGHT = 26;
 
 type Props = { symbol: string; color: string };
 
-/** The closes of the latest trading day. Empty until there are real ones. */
+/** The closes of the latest trading day. Empty until there are real ones, and grey while they are old. */
 export default memo(function Sparkline({ symbol, color }: Props): ReactElement {
-  const { series } = useSeries(symbol, '1D');
+  const { series, outdatedAsOf } = useSeries(symbol, '1D');
   const closes =
     series?.bars.slice(series.window.start).map(bar => bar.close) ?? [];
   const [low = 0, high = 0] = extent(closes);
@@ -27,7 +28,7 @@ export default memo(function Sparkline({ symbol, color }: Props): ReactElement {
         <Polyline
           points={points.join(' ')}
           fill="none"
-          stroke={color}
+          stroke={outdatedAsOf ? colors.muted : color}
           strokeWidth={1.25}
           strokeLinejoin="round"
         />

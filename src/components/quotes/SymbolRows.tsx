@@ -2,10 +2,7 @@ import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SetContact } from '../../hooks/useHeldOrder';
 import { layouts, space } from '../../theme';
-import LongList, { LongListProps } from '../common/LongList';
-
-/** Left on, the list would scroll after a row that the sort has moved. */
-const STAY_PUT = { disabled: true };
+import LongList, { STAY_PUT, type LongListProps } from '../common/LongList';
 
 type Props<Row> = LongListProps<Row> & { setContact: SetContact };
 

@@ -1,13 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScanRow } from '../../api/market/Scanner';
-import { formatPrice } from '../../domain/format';
+import { formatPercent, formatPrice } from '../../domain/format';
 import { describeEvents } from '../../domain/scan/lastSeen';
 import { describeStanding, SCAN_FILTERS } from '../../domain/scan/reading';
 import { warningAbout } from '../../domain/swing';
 import { useSetting } from '../../hooks/useSetting';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
-import { layouts, space } from '../../theme';
+import { layouts, space, toneOfChange } from '../../theme';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 import Ladder from './Ladder';
@@ -15,7 +15,7 @@ import Ladder from './Ladder';
 type Props = { row: ScanRow; onOpen: (row: ScanRow) => void };
 
 export default memo(function LevelRow({ row, onOpen }: Props): ReactElement {
-  const { target, reading, asOf, failed } = row;
+  const { target, reading, asOf, extended, failed } = row;
   const decimals = useSetting('decimals');
   const formatTime = useTimeFormat('marketClock');
   const events = reading && describeEvents(reading.events);
@@ -54,6 +54,11 @@ export default memo(function LevelRow({ row, onOpen }: Props): ReactElement {
           >
             {describeStanding(reading.standing)}
             {asOf ? `, as of ${formatTime(asOf)}` : ''}
+          </Text>
+        )}
+        {extended && (
+          <Text variant="caption" tone={toneOfChange(extended.change)}>
+            {`${extended.label} ${formatPrice(extended.price, decimals)} (${formatPercent(extended.changePct)})`}
           </Text>
         )}
         {events ? (

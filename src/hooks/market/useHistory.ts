@@ -1,5 +1,5 @@
 import { onlineManager, useQuery } from '@tanstack/react-query';
-import { waitAfter } from '../../api/market/BackOff';
+import { FIRST_WAIT_MS, waitAfter } from '../../api/market/BackOff';
 import type { HistoryRequest } from '../../api/market/HistoryLibrary';
 import { failedWith, RequestError } from '../../api/RequestError';
 import {
@@ -10,8 +10,6 @@ import {
 import { useIsInView } from '../useIsInView';
 import { useRuntime } from '../useRuntime';
 import { useSetting } from '../useSetting';
-
-const FIRST_WAIT_MS = 5000;
 
 export type HistoryState = {
   /** May be older or shorter than asked for, while it loads or if that fails. */

@@ -4,7 +4,6 @@ import { useIsInView } from '../useIsInView';
 import { useRuntime } from '../useRuntime';
 import { useSetting } from '../useSetting';
 
-const FIRST_WAIT_MS = 5000;
 /** Paces a long list, so that 2,000 symbols come round once a minute. */
 const MS_PER_SYMBOL = 25;
 
@@ -12,21 +11,20 @@ export type QuoteRefresh = {
   symbols: readonly string[];
   /** Why the last refresh failed, until one succeeds. */
   problem: string | null;
+  /** Also brings the bars in view up to date. */
   refreshNow: () => void;
 };
 
 /** Keeps these symbols' quotes fresh while the screen is in view and the app in front. */
 export function useQuoteRefresh(symbols: readonly string[]): QuoteRefresh {
-  const { market } = useRuntime();
+  const { market, queryClient } = useRuntime();
   const chosenMs = useSetting('refreshSeconds') * 1000;
   const everyMs =
     chosenMs && Math.max(chosenMs, symbols.length * MS_PER_SYMBOL);
   const { dataUpdatedAt, errorUpdatedAt, refetch } = useQuery({
     queryKey: ['quotes', symbols.join()],
     queryFn: ({ signal }) =>
-      market
-        .refreshQuotes(symbols, chosenMs || FIRST_WAIT_MS, signal)
-        .then(() => null),
+      market.refreshQuotes(symbols, chosenMs, signal).then(() => null),
     enabled: symbols.length > 0,
     subscribed: useIsInView(),
     refetchInterval: () => market.quoteBackOff.nextDelay(everyMs),
@@ -42,6 +40,7 @@ export function useQuoteRefresh(symbols: readonly string[]): QuoteRefresh {
     refreshNow() {
       market.quoteBackOff.skipWait();
       refetch();
+      queryClient.refetchQueries({ queryKey: ['history'], type: 'active' });
     },
   };
 }

@@ -57,11 +57,14 @@ export function useSeries(
       usable !== undefined &&
       msUntilOutdated(usable, now) < (error ? 0 : -LIVE_MS),
   );
+  // This holds even on a phone whose clock is behind.
+  const outrun = latest.live && !series?.live;
   return {
     series,
     error,
     retry,
     warmedUp: usable !== undefined && reachesBackTo(usable, from),
-    outdatedAsOf: usable && series && outdated ? usable.fetchedAt : null,
+    outdatedAsOf:
+      usable && series && (outdated || outrun) ? usable.fetchedAt : null,
   };
 }

@@ -1,0 +1,43 @@
+import { useQuery } from '@tanstack/react-query';
+import { useId, useMemo } from 'react';
+import {
+  needsQuotes,
+  sortSymbols,
+  type ListSort,
+} from '../../domain/watchlists/sorting';
+import { useRuntime } from '../useRuntime';
+
+type SortedOnce = {
+  order: readonly string[];
+  /** The order still rests on old or missing quotes. */
+  provisional: boolean;
+};
+
+/** Sorts by the quotes of the moment, after fetching any that are not live, and then ignores the ticks. */
+export function useSortedOnce(
+  handOrder: readonly string[],
+  sort: ListSort,
+): SortedOnce {
+  'use no memo'; // The quote book changes in place.
+  const { market } = useRuntime();
+  const notLive = (): string[] =>
+    handOrder.filter(symbol => !market.quotes.get(symbol).live);
+  const { isSuccess } = useQuery({
+    queryKey: ['ranking', useId(), sort],
+    queryFn: ({ signal }) =>
+      market.refreshQuotes(notLive(), undefined, signal).then(() => null),
+    initialData: () =>
+      needsQuotes(sort) && notLive().length > 0 ? undefined : null,
+    retry: true,
+    retryDelay: () => market.quoteBackOff.nextDelay(0),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  const order = useMemo(
+    () =>
+      sortSymbols(handOrder, sort, symbol => market.quotes.get(symbol).quote),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- isSuccess stands for its state
+    [handOrder, sort, market, isSuccess],
+  );
+  return { order, provisional: !isSuccess };
+}
