@@ -1,7 +1,7 @@
 import { LIMITS } from '../../contracts/limits';
 import { listEntries } from './symbolList';
 import { symbolColumn } from './symbolTable';
-import { plainText, sortOutEntries } from './symbolText';
+import { LONGEST_ENTRY, plainText, sortOutEntries } from './symbolText';
 
 export type SymbolFile = {
   symbols: string[];
@@ -43,5 +43,6 @@ export function readSymbolFile(text: string): SymbolFile {
       'No symbols found. Use a table with a Symbol or Ticker heading, or a plain list such as “MSFT, NVDA”.',
     );
   }
-  return { symbols, skipped: [...passedOver, ...invalid] };
+  const unread = passedOver.map(words => words.slice(0, LONGEST_ENTRY));
+  return { symbols, skipped: [...new Set([...unread, ...invalid])] };
 }

@@ -1,11 +1,17 @@
+import { withoutRemarks } from './symbolRemarks';
 import { belowLoneHeading, forEachRow } from './symbolTable';
 import { wordsOf } from './symbolText';
-import { hasExchangePrefix, isProseWord, looksLikeTicker } from './symbolWords';
+import {
+  hasExchangePrefix,
+  hasLowerCase,
+  isProseWord,
+  looksLikeTicker,
+  mostly,
+  SAMPLE,
+} from './symbolWords';
 
 type Row = string[];
 
-// The layout is judged on the top of the file, so that a long one stays quick.
-const SAMPLE = 200;
 const COMMENT_LINE = /^ *(#{1,2}(?!#)|\/\/|"?sep=).*/gim;
 const BULLET_OR_LABEL =
   /^ *([-*•]|\d+[.)]|(symbol|ticker|watch-?list)s?:) +|^\[(?=['"])|\]$/gim;
@@ -26,11 +32,6 @@ function rowsOf(text: string): Row[] {
   return rows;
 }
 
-function mostly(items: string[], test: (item: string) => boolean): boolean {
-  const sample = items.slice(0, SAMPLE);
-  return sample.filter(test).length * 2 > sample.length;
-}
-
 function isCapitalised(word: string): boolean {
   return /^[A-Z][a-z]+$/.test(word);
 }
@@ -46,10 +47,6 @@ function areTickers(words: string[]): boolean {
     !words.some(isProseWord) &&
     mostly(words, hasUpperCase ? isWrittenAsTicker : looksLikeTicker)
   );
-}
-
-function hasLowerCase(word: string): boolean {
-  return /[a-z]/.test(word);
 }
 
 function filledCells(row: Row): string[] {
@@ -139,24 +136,13 @@ function tickerColumn(rows: Row[]): string[] | null {
   return hasHeading ? column.slice(1) : column;
 }
 
-/** Among entries such as NYSE:IBM, “buy low” is a remark and not two tickers. */
-function remarksIn(cells: string[]): Set<string> {
-  const isPrefixed = mostly(
-    cells,
-    cell => hasExchangePrefix(cell) && !hasLowerCase(cell),
-  );
-  return new Set(
-    isPrefixed
-      ? cells.filter(cell => hasLowerCase(cell) && !hasExchangePrefix(cell))
-      : [],
-  );
+function startsWithPrefixedTicker(cell: string): boolean {
+  return hasExchangePrefix(cell) && !hasLowerCase(wordsOf(cell)[0]);
 }
 
-function everyEntry(cells: string[]): string[] {
-  return cells.flatMap(cell => {
-    const words = /[\s,、]/.test(cell) ? wordsOf(cell) : [];
-    return words.length > 1 && areTickers(words) ? words : cell;
-  });
+function entriesIn(cell: string): string[] | string {
+  const words = /[\s,、]/.test(cell) ? wordsOf(cell) : [];
+  return words.length > 1 && areTickers(words) ? words : cell;
 }
 
 /**
@@ -168,7 +154,7 @@ export function listEntries(text: string): {
   passedOver: string[];
 } {
   const headed = belowLoneHeading(text);
-  const rows = rowsOf(headed ?? text);
+  const { rows, remarks } = withoutRemarks(rowsOf(headed ?? text));
   const body = headed === null ? belowTitle(rows) : rows;
   const titles = rows
     .slice(0, Math.min(rows.length - body.length, SAMPLE))
@@ -176,12 +162,18 @@ export function listEntries(text: string): {
     .filter(title => isCapitalised(title) && looksLikeTicker(title));
   const column = tickerColumn(body);
   if (column) {
-    return { entries: column, passedOver: titles };
+    return { entries: column, passedOver: [...titles, ...remarks] };
   }
   const cells = body.flat().filter(Boolean);
-  const remarks = remarksIn(cells);
+  // Beside entries such as NYSE:IBM, “buy low” is a remark and not two tickers.
+  const isPrefixed = mostly(cells, startsWithPrefixedTicker);
+  const isRemark = (words: string): boolean =>
+    isPrefixed && hasLowerCase(words) && !hasExchangePrefix(words);
+  const entries = cells.flatMap(cell =>
+    isRemark(cell) ? cell : entriesIn(cell),
+  );
   return {
-    entries: everyEntry(cells.filter(cell => !remarks.has(cell))),
-    passedOver: [...titles, ...remarks],
+    entries: entries.filter(entry => !isRemark(entry)),
+    passedOver: [...titles, ...remarks, ...entries.filter(isRemark)],
   };
 }

@@ -1,8 +1,8 @@
-import type { ExchangeSuffix } from '../../contracts/symbol';
+import { exchangeSuffixOf, type ExchangeSuffix } from '../../contracts/symbol';
 
 // prettier-ignore
 const US_EXCHANGES = [
-  'NYSE', 'NASDAQ', 'AMEX', 'ARCA', 'NYSEARCA', 'NYSEAMERICAN', 'BATS', 'CBOE', 'OTC', 'OTCMKTS',
+  'NYSE', 'NASDAQ', 'AMEX', 'ARCA', 'NYSEARCA', 'NYSEAMERICAN', 'BATS', 'CBOE', 'OTC', 'OTCMKTS', 'US',
 ];
 
 // EURONEXT is left out: it stands for Paris, Amsterdam, Brussels and more.
@@ -12,6 +12,10 @@ const SUFFIXES: Record<string, ExchangeSuffix | undefined> = {
   OMXSTO: 'ST', OSL: 'OL', OMXCOP: 'CO', OMXHEX: 'HE', TSE: 'T', HKEX: 'HK', SSE: 'SS',
   SZSE: 'SZ', KRX: 'KS', TWSE: 'TW', SGX: 'SI', BSE: 'BO', NSE: 'NS', ASX: 'AX',
   NZX: 'NZ', BMFBOVESPA: 'SA', BMV: 'MX',
+  // As brokers' tables name them.
+  TORONTO: 'TO', XTSE: 'TO', CVE: 'V', VENTURE: 'V', LONDON: 'L', LON: 'L', XLON: 'L',
+  XETRA: 'DE', IBIS: 'DE', FRANKFURT: 'F', PARIS: 'PA', XPAR: 'PA', AMSTERDAM: 'AS',
+  XAMS: 'AS', SEHK: 'HK', XHKG: 'HK', XASX: 'AX',
 };
 
 // prettier-ignore
@@ -29,9 +33,27 @@ const SPACED_PREFIX = new RegExp(
   'gi',
 );
 
-/** Keeps "TSX: T" one word, so that its T is not taken for the US ticker. */
-export function joinPrefixes(text: string): string {
-  return text.includes(': ') ? text.replace(SPACED_PREFIX, '$1:') : text;
+const SPACED_CLASS = /\b(BRK|BF) ([AB])(?![\w.-])/gi;
+const BLOOMBERG = /\b([A-Z0-9/]{1,10}) ([A-Z]{2}) (Equity|EQUITY)\b/g;
+
+/** Keeps “TSX: T”, “T CN Equity” and “BRK B” one word, so that T and B are not taken for US tickers. */
+export function joinSpacedSymbols(text: string): string {
+  return text.includes(' ')
+    ? text
+        .replace(SPACED_PREFIX, '$1:')
+        .replace(SPACED_CLASS, '$1-$2')
+        .replace(BLOOMBERG, '$2:$1')
+    : text;
+}
+
+/** An entry with the prefix that its table's Exchange column gives it, if that is abroad. */
+export function withExchange(entry: string, exchange: string): string {
+  const name = exchange
+    .toUpperCase()
+    .replace(/^EURONEXT | STOCK EXCHANGE$|[^A-Z]/g, '');
+  const isAbroad = name in SUFFIXES || name === 'EURONEXT';
+  const isBare = !/[:^=]/.test(entry) && !exchangeSuffixOf(entry.toUpperCase());
+  return isAbroad && isBare ? `${name}:${entry}` : entry;
 }
 
 /** Respells TradingView's `EXCHANGE:TICKER`. Null for a market that is not known here. */
@@ -48,7 +70,9 @@ export function respellPrefixed(
   if (US_EXCHANGES.includes(exchange)) {
     return stem;
   }
-  const suffix = SUFFIXES[exchange];
+  // TSE is also Toronto, whose tickers are letters.
+  const suffix =
+    exchange === 'TSE' && /^\D/.test(stem) ? 'TO' : SUFFIXES[exchange];
   if (!suffix) {
     return null;
   }

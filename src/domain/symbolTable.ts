@@ -1,10 +1,12 @@
 import Papa from 'papaparse';
+import { withExchange } from './symbolPrefixes';
 import { symbolOf } from './symbolText';
 import { looksLikeTicker } from './symbolWords';
 
 const NAME =
   '(?:(?:stock|ticker|security|trading)[ _]?)?(?:symbol|ticker)s?(?: ?/ ?[a-z]+| ?\\([a-z ]+\\))?:?';
 const HEADING = new RegExp(`^${NAME}$`, 'i');
+const EXCHANGE_HEADING = /^((primary|listing|stock)[ _]?)?(exchange|market)$/i;
 // Bounded, because Hermes runs out of memory on a very long run.
 const PADDING = '[ "]{0,80}';
 const EMPTY_CELLS = '[,;\\t| "]{0,800}';
@@ -61,7 +63,9 @@ export function symbolColumn(text: string): string[] | null {
     return null;
   }
   const entries: string[] = [];
-  let table: { column: number; heading: string; width: number } | undefined;
+  let table:
+    | { column: number; heading: string; width: number; exchange: number }
+    | undefined;
   // An empty row or a line of text may end the table, and another may follow.
   let interrupted = true;
 
@@ -72,7 +76,12 @@ export function symbolColumn(text: string): string[] | null {
         ? cells.findIndex(cell => HEADING.test(cell))
         : -1;
     if (column >= 0) {
-      table = { column, heading: cells[column], width: filled };
+      table = {
+        column,
+        heading: cells[column],
+        width: filled,
+        exchange: cells.findIndex(cell => EXCHANGE_HEADING.test(cell)),
+      };
     }
     if (!table) {
       return;
@@ -86,7 +95,8 @@ export function symbolColumn(text: string): string[] | null {
       entry !== table.heading &&
       (!interrupted || looksLikeTicker(entry))
     ) {
-      entries.push(entry);
+      const exchange = cells[table.exchange];
+      entries.push(exchange ? withExchange(entry, exchange) : entry);
     }
   });
   return table ? entries : null;

@@ -1,5 +1,5 @@
 import { exchangeSuffixOf, normalizeSymbol } from '../../contracts/symbol';
-import { joinPrefixes, respellPrefixed } from './symbolPrefixes';
+import { joinSpacedSymbols, respellPrefixed } from './symbolPrefixes';
 
 export type TypedSymbols = {
   symbols: string[];
@@ -9,7 +9,7 @@ export type TypedSymbols = {
   invalid: string[];
 };
 
-const LONGEST_ENTRY = 40;
+export const LONGEST_ENTRY = 40;
 const PREFIXED = /^(\w+): ?(.+)$/;
 // Spreadsheets keep a cell as text with 'ABC or ="ABC".
 const QUOTES = /^=?["'‘“]|["'’”]$/g;
@@ -22,7 +22,7 @@ export function symbolOf(entry: string): string | null {
   if (entry.length > LONGEST_ENTRY) {
     return null;
   }
-  const written = entry.toUpperCase().replace(QUOTES, '');
+  const written = joinSpacedSymbols(entry.toUpperCase().replace(QUOTES, ''));
   const prefixed = PREFIXED.exec(written);
   const spelling = prefixed
     ? respellPrefixed(prefixed[1], prefixed[2])
@@ -64,7 +64,7 @@ export function plainText(text: string): string {
 }
 
 export function wordsOf(text: string): string[] {
-  return joinPrefixes(text).match(/[^\s,;|"“”、]+/g) ?? [];
+  return joinSpacedSymbols(text).match(/[^\s,;|"“”、]+/g) ?? [];
 }
 
 export function readTypedSymbols(text: string): TypedSymbols {

@@ -7,6 +7,21 @@ const PREFIXED = /^[a-z]\w*:\w/i;
 const MARKED = /^[$^]|[.=/-]/;
 const LONGEST_BARE_TICKER = 5;
 
+/** The layout is judged on the top of the file, so that a long one stays quick. */
+export const SAMPLE = 200;
+
+export function mostly<Item>(
+  items: Item[],
+  test: (item: Item) => boolean,
+): boolean {
+  const sample = items.slice(0, SAMPLE);
+  return sample.filter(test).length * 2 > sample.length;
+}
+
+export function hasLowerCase(word: string): boolean {
+  return /[a-z]/.test(word);
+}
+
 export function isProseWord(word: string): boolean {
   return PROSE.test(word);
 }

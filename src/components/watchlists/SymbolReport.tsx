@@ -67,7 +67,8 @@ function groupsOf(report: IntakeReport, isFull: boolean): Group[] {
       tone: 'muted',
       outcome: 'skipped',
       symbols: report.skipped,
-      reason: 'Cash, options, bonds and other entries that are not symbols.',
+      reason:
+        'Cash, options, bonds, remarks and other entries that are not symbols.',
     },
   ];
 }

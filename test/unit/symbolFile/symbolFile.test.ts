@@ -145,3 +145,42 @@ test('remarks among TradingView’s entries are skipped, and a bare ticker is ke
     skipped: ['buy low', 'Hold'],
   });
 });
+
+test.each([
+  [
+    'AAPL - buy on dip\nMSFT - HOLD\nNVDA - all in, key level',
+    'AAPL MSFT NVDA',
+  ],
+  ['AAPL buy low\nMSFT\nNVDA gap up', 'AAPL MSFT NVDA'],
+  ['AAPL: key level at 150\nMSFT: gap fill', 'AAPL MSFT'],
+  ['AAPL # earnings soon\nMSFT # key level\nnvda', 'AAPL MSFT NVDA'],
+  ['$AAPL (Apple)\n$MSFT (Microsoft)', 'AAPL MSFT'],
+  ['AAPL 150.20\nMSFT 400', 'AAPL MSFT'],
+  ['AI stocks\nNVDA - buy low\nAMD - hold', 'NVDA AMD'],
+  ['AAPL\nMSFT\nAI stocks\nNVDA', 'AAPL MSFT NVDA'],
+  ['AAPL - MSFT - KO\nPEP - CAT - DE', 'AAPL MSFT KO PEP CAT DE'],
+  ['AAPL\nBRK B\nKO BF A', 'AAPL BRK-B KO BF-A'],
+  ['AAPL US Equity\nT CN Equity\nBRK/B US Equity', 'AAPL BRK-B'],
+  ['TSX: T buy low\nNYSE: IBM all in', 'T.TO IBM'],
+  ['NASDAQ:MSFT,NYSE:IBM buy low,"NYSE:KO\nall in"', 'MSFT IBM KO'],
+])('no other word on a line becomes a ticker: %j', (text, symbols) => {
+  expect(readSymbolFile(text).symbols.join(' ')).toBe(symbols);
+});
+
+test('remarks, and a first line that may hold a ticker, are listed as skipped', () => {
+  expect(readSymbolFile('AAPL earnings soon\nMSFT - key level\nKO')).toEqual({
+    symbols: ['MSFT', 'KO'],
+    skipped: ['AAPL earnings soon', '- key level'],
+  });
+});
+
+test('an Exchange column keeps a foreign ticker from becoming another company in New York', () => {
+  expect(
+    readSymbolFile(
+      'Symbol,Exchange\nT,TSX\nT,NYSE\nBA.,London\nRY,TSE\n7203,TSE\nVOD.L,LSE\nAIR,Euronext Paris\nOR,Euronext\nKO,SMART',
+    ),
+  ).toEqual({
+    symbols: ['T.TO', 'T', 'BA.L', 'RY.TO', '7203.T', 'VOD.L', 'AIR.PA', 'KO'],
+    skipped: ['EURONEXT:OR'],
+  });
+});
