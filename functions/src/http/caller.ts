@@ -1,4 +1,5 @@
 import type { Request } from 'express';
+import ipaddr from 'ipaddr.js';
 import { Refusal } from './Refusal';
 
 export type Caller = {
@@ -9,13 +10,25 @@ export type Caller = {
 
 export type IdentifyCaller = (request: Request) => Caller | Promise<Caller>;
 
+/** One IPv6 subscriber holds a whole /64, and could call from a new address each time. */
+function subscriberOf(address: string): string {
+  if (!ipaddr.IPv6.isValid(address)) {
+    return address;
+  }
+  const parsed = ipaddr.IPv6.parse(address);
+  return parsed.isIPv4MappedAddress()
+    ? parsed.toIPv4Address().toString()
+    : parsed.toNormalizedString().split(':', 4).join(':');
+}
+
 /**
  * Google's front end appends the address it saw to X-Forwarded-For. Whatever
  * stands before that came from the client, and may be forged.
  */
 export function identifyByAddress(request: Request): Caller {
   const appended = request.get('x-forwarded-for')?.split(',').at(-1)?.trim();
-  return { address: appended ?? request.socket.remoteAddress ?? '', uid: null };
+  const address = appended ?? request.socket.remoteAddress ?? '';
+  return { address: subscriberOf(address), uid: null };
 }
 
 export function requireUid({ uid }: Caller): string {

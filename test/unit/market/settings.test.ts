@@ -42,17 +42,23 @@ test('a route can have its own path and provider, and text is never a pattern', 
   expect(market.callsTo('profile')[0].query.provider).toBe('yfinance');
 });
 
-test('each address has its own allowance', async () => {
-  const market = await start({ requestsPerMinute: 2 });
-  const askFrom = address =>
-    market.get('/search', { q: 'A' }, { 'x-forwarded-for': address });
-  await askFrom('192.0.2.1');
-  await askFrom('192.0.2.1');
-  const refused = await askFrom('192.0.2.1');
-  expect(refused.status).toBe(429);
-  expect(Number(refused.headers.get('retry-after'))).toBeGreaterThan(0);
-  expect((await askFrom('192.0.2.2')).status).toBe(200);
-});
+test.each([
+  ['192.0.2.1', '::ffff:192.0.2.1', '::ffff:192.0.2.2'],
+  ['2001:db8::1', '2001:DB8:0:0:a:b:c:d', '2001:db8:0:1::1'],
+])(
+  '%s shares its allowance with %s, and not with %s',
+  async (one, same, other) => {
+    const market = await start({ requestsPerMinute: 2 });
+    const askFrom = address =>
+      market.get('/search', { q: 'A' }, { 'x-forwarded-for': address });
+    await askFrom(one);
+    await askFrom(one);
+    const refused = await askFrom(same);
+    expect(refused.status).toBe(429);
+    expect(Number(refused.headers.get('retry-after'))).toBeGreaterThan(0);
+    expect((await askFrom(other)).status).toBe(200);
+  },
+);
 
 const CAT = { symbol: 'CAT', interval: '1d' };
 
