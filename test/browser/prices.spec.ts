@@ -39,6 +39,18 @@ test('after hours, the header and the scan keep the close and add the post-marke
   );
 });
 
+test('a halted stock’s last change is dated, in its row and in the scan', async ({
+  page,
+}) => {
+  await overrideQuotes(page, { RUNG: { tradingDate: '2026-03-03' } });
+  await page.goto('/');
+  await createList(page, 'Halted');
+  await addSymbols(page, 'RUNG');
+  await expect(part(page, 'quote-RUNG')).toContainText('on 3 Mar 2026');
+  await openTab(page, 'Levels');
+  await expect(part(page, 'scan')).toContainText('Last traded 3 Mar 2026');
+});
+
 test('a quote from after a split leaves the cached levels whole, and dates them', async ({
   page,
 }) => {

@@ -1,10 +1,10 @@
+import type { Quote } from '../../../contracts/market';
 import { inBatches } from '../../domain/batches';
 import {
   msUntilOutdated,
   reachesBackTo,
   type History,
 } from '../../domain/history';
-import { extendedMove, type ExtendedMove } from '../../domain/quote';
 import { dateHolding, fetchDateOf } from '../../domain/ranges';
 import {
   markedTimes,
@@ -25,8 +25,7 @@ export type ScanRow = {
   reading?: Reading;
   /** When its figures date from, unless they are live. */
   asOf?: string;
-  /** The reading goes by the regular close, which this trade may have left far behind. */
-  extended?: ExtendedMove | null;
+  liveQuote?: Quote;
   failed: boolean;
 };
 
@@ -66,9 +65,7 @@ export class Scanner {
           target,
           failed,
           asOf: series?.live ? undefined : series?.asOf,
-          extended: series?.live
-            ? entry.quote && extendedMove(entry.quote)
-            : null,
+          liveQuote: series?.live ? entry.quote : undefined,
           reading: series ? readSeries(series, target) : undefined,
         },
       };

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { QuoteEntry } from '../../api/market/QuoteBook';
 import { formatChange, formatPrice } from '../../domain/format';
-import { extendedMove, regularPrice } from '../../domain/quote';
+import { extendedMove, oldTradingDate, regularPrice } from '../../domain/quote';
 import { useSetting } from '../../hooks/useSetting';
 import { useTimeFormat, type TimeFormat } from '../../hooks/useTimeFormat';
 import Text from '../common/Text';
@@ -19,6 +19,10 @@ function captionOf(
   }
   if (!live) {
     return `as of ${formatTime(quote.fetchedAt)}`;
+  }
+  const date = oldTradingDate(quote);
+  if (date) {
+    return `on ${date}`;
   }
   const move = extendedMove(quote);
   return move

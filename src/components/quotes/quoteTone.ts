@@ -1,7 +1,10 @@
 import type { QuoteEntry } from '../../api/market/QuoteBook';
+import { oldTradingDate } from '../../domain/quote';
 import { toneOfChange, type Tone } from '../../theme';
 
-/** Only a live price is green or red. */
+/** Only a live price of the latest session is green or red. */
 export function quoteTone({ quote, live }: QuoteEntry): Tone {
-  return live ? toneOfChange(quote?.change) : 'muted';
+  return live && quote && !oldTradingDate(quote)
+    ? toneOfChange(quote.change)
+    : 'muted';
 }

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScanRow } from '../../api/market/Scanner';
 import { formatPercent, formatPrice } from '../../domain/format';
+import { extendedMove, oldTradingDate } from '../../domain/quote';
 import { describeEvents } from '../../domain/scan/lastSeen';
 import { describeStanding, SCAN_FILTERS } from '../../domain/scan/reading';
 import { warningAbout } from '../../domain/swing';
@@ -15,11 +16,15 @@ import Ladder from './Ladder';
 type Props = { row: ScanRow; onOpen: (row: ScanRow) => void };
 
 export default memo(function LevelRow({ row, onOpen }: Props): ReactElement {
-  const { target, reading, asOf, extended, failed } = row;
+  const { target, reading, asOf, liveQuote, failed } = row;
   const decimals = useSetting('decimals');
   const formatTime = useTimeFormat('marketClock');
   const events = reading && describeEvents(reading.events);
+  // The reading goes by the regular close, which this trade may have left far behind.
+  const extended = liveQuote && extendedMove(liveQuote);
+  const lastTraded = liveQuote && oldTradingDate(liveQuote);
   const warning = [
+    lastTraded && `Last traded ${lastTraded}`,
     reading && warningAbout(reading.swing),
     failed && (reading ? 'Not up to date' : 'Could not load'),
   ]
