@@ -1,0 +1,60 @@
+import { randomLcg } from 'd3-random';
+import { createHttpClient } from '../../../src/api/httpClient';
+import { createMarketData } from '../../../src/api/market/MarketData';
+import { Scanner } from '../../../src/api/market/Scanner';
+import { levelsOf } from '../../../src/domain/fibonacci';
+import { fetchDateOf } from '../../../src/domain/ranges';
+import { readSeries } from '../../../src/domain/scan/reading';
+import { seriesOf } from '../../../src/domain/series';
+import { MINUTE } from '../../../src/domain/time';
+import { startLocalMarket } from '../market/localMarket';
+import { createMarket } from './createMarket';
+
+const SYMBOLS = 'MRVL SPY VOD.L 0005.HK BHP.AX CL=F EURUSD=X BTC-USD'.split(
+  ' ',
+);
+const TARGETS = SYMBOLS.map(symbol => ({ symbol, range: '1M', trend: 'own' }));
+
+async function withNewProxy(now, work) {
+  const proxy = await startLocalMarket({ now });
+  const client = createHttpClient({ functionsUrl: proxy.url });
+  return work(createMarket(createMarketData(client))).finally(proxy.close);
+}
+
+const figuresOf = ({ series, swing }) => [series.price, levelsOf(swing)];
+
+const readAfresh = now =>
+  withNewProxy(
+    () => now,
+    ({ histories }) =>
+      Promise.all(
+        TARGETS.map(async target => {
+          const history = await histories.update({
+            symbol: target.symbol,
+            interval: '1d',
+            from: fetchDateOf('1M', now, 0),
+          });
+          return readSeries(seriesOf(history, '1M', { live: false }), target);
+        }),
+      ),
+  );
+
+test('through nights, a weekend and a change of clocks, no cache changes a price or a level', async () => {
+  const random = randomLcg(0.5);
+  let now = Date.parse('2026-03-05T00:00:00Z');
+  await withNewProxy(
+    () => now,
+    async market => {
+      const scanner = new Scanner(market, () => now);
+      while (now < Date.parse('2026-03-10T00:00:00Z')) {
+        now += Math.round((2 + 900 * random() ** 2) * MINUTE);
+        market.quotes.expire(0);
+        await market.refreshQuotes(SYMBOLS);
+        await scanner.load(TARGETS, new AbortController().signal, () => {});
+        expect(
+          TARGETS.map(target => figuresOf(scanner.rowOf(target).reading)),
+        ).toEqual((await readAfresh(now)).map(figuresOf));
+      }
+    },
+  );
+});
