@@ -1,3 +1,4 @@
+import type { Bar } from '../../../../contracts/bar';
 import type {
   BarsReply,
   BarsRequest,
@@ -11,6 +12,7 @@ import { latestSession, quietUntil, settledUntil } from '../clock/sessions';
 import { throttled } from '../refusals';
 import { createSharedCache, type Fresh } from '../sharedCache';
 import type { Upstream } from '../upstream/openBb';
+import { inOneUnit } from './scaleFaults';
 import { buildSeries, cropSeries } from './series';
 
 /**
@@ -51,13 +53,27 @@ export function createHistory(
     bytesOf: ({ bars }) => 8 * Object.keys(bars).length * bars.time.length,
   });
 
+  async function fetchBars(
+    symbol: string,
+    interval: Interval,
+    from: Day,
+  ): Promise<Bar[]> {
+    const bars = await upstream.bars([symbol], interval, from)(symbol);
+    if (inOneUnit(symbol, bars) === bars) {
+      return bars;
+    }
+    // The newest bars may be the wrong ones, so the quote names the unit.
+    const row = await upstream.quotes([symbol])(symbol);
+    return inOneUnit(symbol, bars, row?.last_price ?? row?.prev_close);
+  }
+
   async function load(
     { symbol, interval }: BarsRequest,
     from: Day,
     previous?: BarsReply,
   ): Promise<Fresh<BarsReply>> {
     const time = now();
-    const bars = await upstream.bars([symbol], interval, from)(symbol);
+    const bars = await fetchBars(symbol, interval, from);
     const series = buildSeries(symbol, interval, bars, time);
     if (bars.length > 0) {
       return { value: series, freshUntil: freshUntil(symbol, interval, time) };

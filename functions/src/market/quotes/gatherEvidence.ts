@@ -1,5 +1,6 @@
 import type { Bar } from '../../../../contracts/bar';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../durations';
+import { inOneUnit } from '../bars/scaleFaults';
 import { exchangeOf } from '../clock/exchanges';
 import { localDayAt } from '../clock/localTime';
 import { latestSession, settledUntil } from '../clock/sessions';
@@ -94,7 +95,13 @@ export function createEvidenceGatherer(
         return null;
       }
       const [days, intraday] = await Promise.all(
-        (await barReaders).map(read => read(symbol)),
+        (await barReaders).map(async read =>
+          inOneUnit(
+            symbol,
+            await read(symbol),
+            row.last_price ?? row.prev_close,
+          ),
+        ),
       );
       return { time, exchange: exchangeOf(symbol), row, days, intraday };
     };

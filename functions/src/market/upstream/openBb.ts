@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import type { Bar } from '../../../../contracts/bar';
 import type { Interval, Listing } from '../../../../contracts/market';
 import { DAY_MS } from '../../durations';
+import { adjustedFor } from '../bars/scaleFaults';
 import { isoFromDay, type Day } from '../clock/days';
 import { exchangeOf } from '../clock/exchanges';
 import { throttled, upstreamFault } from '../refusals';
@@ -16,6 +17,7 @@ import {
   quoteRowSchema,
   readBars,
   readRows,
+  readSplits,
   searchRowSchema,
   type BarRow,
   type QuoteRow,
@@ -94,7 +96,8 @@ export function createOpenBb(
       end_date: isoFromDay(Math.floor(now() / DAY_MS) + 2),
       extended_hours: String(interval === '5m'),
       adjustment: 'splits_only',
-      include_actions: 'false',
+      // For the splits. In a batch, a fund's extra column would be NaN in the stocks' rows.
+      include_actions: String(symbols.length === 1),
     });
     const rows = reply.rows as BarRow[];
     // Rows name their symbol only when several were asked for.
@@ -140,8 +143,12 @@ export function createOpenBb(
       );
       return async symbol => {
         const replyFor = groups[Math.floor(symbols.indexOf(symbol) / size)];
-        const rowsOf = await replyFor(symbol);
-        return readBars(rowsOf(symbol), interval, exchangeOf(symbol).zone);
+        const rows = (await replyFor(symbol))(symbol);
+        const { zone } = exchangeOf(symbol);
+        return readSplits(rows, interval, zone).reduce(
+          adjustedFor,
+          readBars(rows, interval, zone),
+        );
       };
     },
   };

@@ -6,6 +6,7 @@ import {
   normalizeSymbol,
 } from '../../../../contracts/symbol';
 import { DAY_MS } from '../../durations';
+import type { Split } from '../bars/scaleFaults';
 import { localDayAt, timeFromWallClock } from '../clock/localTime';
 import { exchangeName } from './exchangeNames';
 
@@ -151,4 +152,17 @@ export function readBars(
     .filter(bar => bar !== null)
     .sort((a, b) => a.time - b.time)
     .filter((bar, index, bars) => bar.time !== bars[index + 1]?.time);
+}
+
+export function readSplits(
+  rows: BarRow[],
+  interval: Interval,
+  zone: string,
+): Split[] {
+  return rows
+    .filter(row => Number(row?.split_ratio) > 0)
+    .map(row => ({
+      time: readBarTime(String(row?.date), interval, zone),
+      ratio: Number(row?.split_ratio),
+    }));
 }
