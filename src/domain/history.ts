@@ -8,6 +8,8 @@ import {
 import { DAY, exchangeDate, wallTime } from './time';
 
 const INTRADAY_FRESH_MS = 20_000;
+/** A vendor may adjust for a split some days late, and leave the bars since as they are. */
+const OVERLAP_BARS = 10;
 
 /** A symbol's bars, unbroken from one date to the time they were fetched. */
 export type History = Omit<BarsReply, 'bars'> & {
@@ -46,25 +48,25 @@ export function msUntilOutdated(history: History, now: number): number {
   return until - now;
 }
 
-/** The newest bar of a day that was over when the history was fetched. */
-export function lastSettledBar({
+/** The newest bars of the days that were over when the history was fetched. */
+export function lastSettledBars({
   bars,
   fetchedAt,
   utcOffset,
-}: History): Bar | undefined {
+}: History): Bar[] {
   const fetchDay =
     Math.floor(wallTime({ time: Date.parse(fetchedAt), utcOffset }) / DAY) *
     DAY;
-  let index = bars.length - 1;
-  while (index >= 0 && wallTime(bars[index]) >= fetchDay) {
-    index--;
+  let end = bars.length;
+  while (end > 0 && wallTime(bars[end - 1]) >= fetchDay) {
+    end--;
   }
-  return bars[index];
+  return bars.slice(Math.max(0, end - OVERLAP_BARS), end);
 }
 
-function samePrices(a: Bar, b: Bar): boolean {
+function samePrices(a: Bar, b?: Bar): boolean {
   return (
-    a.time === b.time &&
+    a.time === b?.time &&
     a.open === b.open &&
     a.high === b.high &&
     a.low === b.low &&
@@ -72,22 +74,28 @@ function samePrices(a: Bar, b: Bar): boolean {
   );
 }
 
+/** Weeks from a Saturday, which day 2 of the epoch was. */
+const weekOf = ({ fetchedAt }: History): number =>
+  Math.floor((Date.parse(fetchedAt) / DAY - 2) / 7);
+
 /**
- * Brings a history up to date with its newest bars. Null when the two disagree
- * about a settled bar, as they do after a split: then they must not be joined.
+ * Brings a history up to date with its newest bars. Null when it must be fetched whole: if
+ * the two disagree about a settled bar, as after a split, and weekly, for older corrections.
  */
 export function joinHistory(old: History, tail: History): History | null {
-  const anchor = lastSettledBar(old);
-  const overlap = tail.bars.findIndex(bar => anchor && samePrices(bar, anchor));
-  if (!anchor || overlap < 0) {
+  const settled = lastSettledBars(old);
+  const [anchor] = settled;
+  const overlap = tail.bars.findIndex(bar => bar.time === anchor?.time);
+  const agrees = settled.every((bar, offset) =>
+    samePrices(bar, tail.bars[overlap + offset]),
+  );
+  if (overlap < 0 || !agrees || weekOf(old) !== weekOf(tail)) {
     return null;
   }
   const kept = old.bars.lastIndexOf(anchor);
   const newer = tail.bars.slice(overlap).map((bar, offset) => {
     const known = old.bars[kept + offset];
-    return known && samePrices(known, bar) && known.volume === bar.volume
-      ? known
-      : bar;
+    return samePrices(bar, known) && known.volume === bar.volume ? known : bar;
   });
   return {
     ...tail,

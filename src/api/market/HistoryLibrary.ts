@@ -3,7 +3,7 @@ import { type Interval } from '../../../contracts/market';
 import {
   historyFromReply,
   joinHistory,
-  lastSettledBar,
+  lastSettledBars,
   reachesBackTo,
   savedHistorySchema,
   toSavedHistory,
@@ -86,18 +86,17 @@ export class HistoryLibrary {
     request: HistoryRequest,
     old: History,
   ): Promise<History | null> {
-    const anchor = lastSettledBar(old);
+    const [anchor] = lastSettledBars(old);
     // Intraday history rolls forward, so it starts afresh each day instead of growing.
     const reusable =
       request.interval === '1d'
         ? reachesBackTo(old, request.from)
         : old.from === request.from;
-    return anchor && reusable
-      ? joinHistory(
-          old,
-          await this.fetch({ ...request, from: exchangeDate(anchor) }),
-        )
-      : null;
+    if (!anchor || !reusable) {
+      return null;
+    }
+    const tail = await this.fetch({ ...request, from: exchangeDate(anchor) });
+    return joinHistory(old, tail) ?? this.fetch({ ...request, from: old.from });
   }
 
   private async fetch({

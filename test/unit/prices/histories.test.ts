@@ -7,14 +7,18 @@ import { createMarket } from './createMarket';
 
 const REQUEST = { symbol: 'A', interval: '1d', from: '2026-01-01' };
 
+const EARLIER = Array(20).fill(90);
+
 async function nextDay(prices, fault = null) {
-  const fake = createFakeMarketData({ A: dailyBars([100, 110, 120]) });
+  const fake = createFakeMarketData({
+    A: dailyBars([...EARLIER, 100, 110, 120]),
+  });
   const { histories } = createMarket(fake);
   const old = await histories.update(REQUEST);
   Object.assign(fake, {
     fault,
     now: fake.now + DAY,
-    histories: { A: dailyBars(prices, '2026-03-12') },
+    histories: { A: dailyBars([...EARLIER, ...prices], '2026-03-12') },
   });
   const error = await histories.update(REQUEST, old).then(
     () => null,
@@ -22,7 +26,10 @@ async function nextDay(prices, fault = null) {
   );
   return {
     error,
-    closes: histories.inMemory(REQUEST).bars.map(bar => bar.close),
+    closes: histories
+      .inMemory(REQUEST)
+      .bars.slice(EARLIER.length)
+      .map(bar => bar.close),
     askedFrom: fake.bars.mock.calls.slice(1).map(([request]) => request.from),
   };
 }
@@ -31,12 +38,27 @@ test('only the new end is fetched, and the half-made bar is replaced', async () 
   expect(await nextDay([100, 110, 125, 130])).toEqual({
     error: null,
     closes: [100, 110, 125, 130],
-    askedFrom: ['2026-03-10'],
+    askedFrom: ['2026-03-01'],
   });
 });
 
-test('after a split the history is replaced, never joined', async () => {
-  expect((await nextDay([50, 55, 60, 65])).closes).toEqual([50, 55, 60, 65]);
+test.each([
+  ['a split', [50, 55, 60, 65]],
+  ['an adjustment that came two days late', [1000, 110, 120, 130]],
+])('after %s the history is replaced, never joined', async (_, closes) => {
+  expect(await nextDay(closes)).toMatchObject({
+    closes,
+    askedFrom: ['2026-03-01', REQUEST.from],
+  });
+});
+
+test('a correction to an old bar arrives with the new week', async () => {
+  const fake = createFakeMarketData({ A: dailyBars([9, ...EARLIER]) });
+  const { histories } = createMarket(fake);
+  const old = await histories.update(REQUEST);
+  fake.histories.A = dailyBars([90, ...EARLIER]);
+  fake.now = Date.parse('2026-03-14T15:00:00Z');
+  expect((await histories.update(REQUEST, old)).bars[0].close).toBe(90);
 });
 
 test.each([
