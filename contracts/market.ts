@@ -32,6 +32,8 @@ export const quoteSchema = z.object({
   tradedAt: z.iso.datetime().nullable(),
   /** The exchange date of the regular session that the figures below describe. */
   tradingDate: z.iso.date(),
+  /** By the clock a later session has opened, as in a halt or on a foreign holiday. */
+  missedSession: z.boolean().optional(),
   /** That session's closing price; null while it is open. */
   regularClose: figure,
   /** `(regularClose ?? price) - close`. */

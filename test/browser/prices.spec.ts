@@ -42,7 +42,9 @@ test('after hours, the header and the scan keep the close and add the post-marke
 test('a halted stock’s last change is dated, in its row and in the scan', async ({
   page,
 }) => {
-  await overrideQuotes(page, { RUNG: { tradingDate: '2026-03-03' } });
+  await overrideQuotes(page, {
+    RUNG: { tradingDate: '2026-03-03', missedSession: true },
+  });
   await page.goto('/');
   await createList(page, 'Halted');
   await addSymbols(page, 'RUNG');

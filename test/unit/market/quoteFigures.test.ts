@@ -48,6 +48,7 @@ test('in regular hours, close is the previous close and both changes come from i
     priceSession: 'regular',
     tradedAt: null,
     tradingDate: '2026-03-10',
+    missedSession: false,
     regularClose: null,
     change: 1.2,
     changePct: expect.closeTo(0.2919, 4),
@@ -143,6 +144,14 @@ test.each([
   expect(await quoteAt('2026-03-11T15:00:00Z', { symbol })).toMatchObject({
     ...CLOSED_TUESDAY,
     session,
+    missedSession: true,
+  });
+});
+
+test('before the open, the last close has missed no session', async () => {
+  expect(await quoteAt('2026-03-11T12:00:00Z', {})).toMatchObject({
+    ...CLOSED_TUESDAY,
+    missedSession: false,
   });
 });
 

@@ -86,6 +86,7 @@ export function assembleQuote(evidence: Evidence): Quote | null {
     currency: row.currency,
     ...trade,
     tradingDate: isoFromDay(figures.day),
+    missedSession: figures.day < latestSession(exchange, time).day,
     regularClose: figures.isOpen ? null : last,
     change: previousClose && withoutRoundingError(last - previousClose),
     changePct:
