@@ -26,6 +26,16 @@ export function useAutoLock(): BeginTask {
     return () => listener.remove();
   }, [navigation, store]);
 
+  // A failure screen takes the gate's place, and nothing would lock the app behind it.
+  useEffect(
+    () => () => {
+      if (selectLock(store.getState()).status === 'unlocked') {
+        store.dispatch(locked());
+      }
+    },
+    [store],
+  );
+
   return useCallback(() => {
     tasksUnderWay.current += 1;
     return () => {

@@ -122,3 +122,8 @@ it('secures the window for as long as the lock is on', async () => {
     [false],
   ]);
 });
+
+it('locks when a failure screen takes its place', () => {
+  screen.unmount();
+  expect(store.getState().lock.status).toBe('locked');
+});
