@@ -1,11 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import {
-  useCallback,
-  useEffect,
-  useState,
-  type ComponentType,
-  type ReactElement,
-} from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
@@ -13,39 +7,29 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { LaunchedContext } from '../components/common/OnceLaunched';
 import { RuntimeContext } from '../hooks/useRuntime';
 import { colors } from '../theme';
 import FailureScreen from './FailureScreen';
-import { launch } from './launch';
-import type { Runtime } from './Runtime';
 import type { Services } from './Services';
+import { useLaunch } from './useLaunch';
 
 type Props = { services: Services };
 
 export default function Goldrung({ services }: Props): ReactElement {
-  const [runtime, setRuntime] = useState<Runtime | 'launching' | 'failed'>(
-    'launching',
-  );
-  const start = useCallback(() => {
-    setRuntime('launching');
-    launch(services).then(setRuntime, error => {
-      services.crashReports.report(error);
-      setRuntime('failed');
-    });
-  }, [services]);
-  useEffect(start, [start]);
+  const { runtime, stage, retry } = useLaunch(services);
 
-  if (runtime === 'launching') {
-    return <View style={styles.root} />;
-  }
-  if (runtime === 'failed') {
+  if (stage === 'failed') {
     return (
       <FailureScreen
         title="Your data could not be opened"
         detail="Nothing was changed. If the phone is short of space, free some and try again."
-        action={{ label: 'Try again', onPress: start }}
+        action={{ label: 'Try again', onPress: retry }}
       />
     );
+  }
+  if (!runtime) {
+    return <View style={styles.root} />;
   }
   // Not imported at the top, so that reading the user's data can start first.
   const Shell: ComponentType = require('./Shell').default;
@@ -56,7 +40,9 @@ export default function Goldrung({ services }: Props): ReactElement {
         <RuntimeContext value={runtime}>
           <Provider store={runtime.store}>
             <QueryClientProvider client={runtime.queryClient}>
-              <Shell />
+              <LaunchedContext value={stage === 'launched'}>
+                <Shell />
+              </LaunchedContext>
             </QueryClientProvider>
           </Provider>
         </RuntimeContext>

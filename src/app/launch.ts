@@ -8,7 +8,6 @@ import { openStore } from '../store/openStore';
 import { DeviceRecords } from '../store/persistence/DeviceRecords';
 import { keepPurchaseChecked } from '../store/purchaseChecks';
 import { startSocialLinking } from '../store/socialLinking';
-import { openUsersData } from '../store/userData/owners';
 import { startUserData } from '../store/userData/startUserData';
 import { showToast } from '../utils/showToast';
 import { followDevice } from './followDevice';
@@ -16,8 +15,8 @@ import { loadAhead, loadFirstScreen } from './loadAhead';
 import type { Runtime } from './Runtime';
 import type { Services } from './Services';
 
-/** Opens what the device holds and starts the background work. Waits for no network. */
-export async function launch(services: Services): Promise<Runtime> {
+/** Opens only what the first screen needs. Neither step waits for the network. */
+export async function beginLaunch(services: Services): Promise<Runtime> {
   const priceCache = new PriceCache(services.priceStorage);
   const records = new DeviceRecords(services.userStorage, () =>
     priceCache.clear(),
@@ -34,19 +33,24 @@ export async function launch(services: Services): Promise<Runtime> {
 
   loadFirstScreen();
   const store = await openStore({ services, records });
-  await Promise.all([
-    store.dispatch(startLock()),
-    store.dispatch(openUsersData()),
-  ]);
+  await store.dispatch(startLock());
 
   const runtime = { services, store, records, queryClient, market };
-  store.dispatch(startUserData(store));
   followDevice(runtime);
   market.quotes.restore();
+  return runtime;
+}
+
+/** Opens the lists and notes, however many they are, and starts the background work. */
+export async function finishLaunch({
+  services,
+  store,
+  queryClient,
+}: Runtime): Promise<void> {
+  await store.dispatch(startUserData(store));
   store.dispatch(startAccountWatch());
   store.dispatch(startMessages());
   store.dispatch(startSocialLinking(queryClient));
   keepPurchaseChecked(store, services.billing, queryClient);
   loadAhead();
-  return runtime;
 }

@@ -5,7 +5,7 @@ import {
 import type { ReactElement } from 'react';
 import HomeScreen from '../screens/home/HomeScreen';
 import type { TabRoutes } from './routes';
-import { laterTabLayout, screenLayout } from './screenLayout';
+import { firstScreenLayout, laterTabLayout } from './screenLayout';
 import { SCREENS } from './screens';
 import TabBar from './TabBar';
 
@@ -22,7 +22,11 @@ export default function BottomTabs(): ReactElement {
       screenLayout={laterTabLayout}
       screenOptions={{ headerShown: false }}
     >
-      <Tab.Screen name="Home" layout={screenLayout} component={HomeScreen} />
+      <Tab.Screen
+        name="Home"
+        layout={firstScreenLayout}
+        component={HomeScreen}
+      />
       <Tab.Screen name="WatchLists" getComponent={SCREENS.WatchLists} />
       <Tab.Screen name="Feed" getComponent={SCREENS.Feed} />
       <Tab.Screen name="Browser" getComponent={SCREENS.Browser} />

@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { Provider } from 'react-redux';
 import Deferred from '../components/common/Deferred';
+import OnceLaunched from '../components/common/OnceLaunched';
 import { InViewContext } from '../hooks/useIsInView';
 import { useRuntime } from '../hooks/useRuntime';
 import { screenStore } from './screenStore';
@@ -19,15 +20,17 @@ function ScreenProviders({ children }: Props): ReactElement {
   );
 }
 
-export function screenLayout({ children }: Props): ReactElement {
+export function firstScreenLayout({ children }: Props): ReactElement {
   return <ScreenProviders>{children}</ScreenProviders>;
+}
+
+export function screenLayout({ children }: Props): ReactElement {
+  return firstScreenLayout({
+    children: <OnceLaunched>{children}</OnceLaunched>,
+  });
 }
 
 /** The tab bar answers a first visit, and the screen follows. */
 export function laterTabLayout({ children }: Props): ReactElement {
-  return (
-    <ScreenProviders>
-      <Deferred>{children}</Deferred>
-    </ScreenProviders>
-  );
+  return screenLayout({ children: <Deferred>{children}</Deferred> });
 }

@@ -3,17 +3,16 @@ import {
   loadDeviceSlices,
 } from './persistence/deviceSlices';
 import { createStore, type AppStore, type ThunkTools } from './store';
-import { loadUserData } from './userData/savedUserData';
+import { selectUid } from './userData/owners';
+import { loadSettingsAlone } from './userData/savedUserData';
 import { opened } from './userData/userDataSlice';
 
-/** A store that holds the device's own slices and the guest's data. */
+/** A store that holds the device's own slices and the user's settings. */
 export async function openStore(tools: ThunkTools): Promise<AppStore> {
-  const [slices, guestData] = await Promise.all([
-    loadDeviceSlices(tools.records),
-    loadUserData(tools.records, null),
-  ]);
-  const store = createStore(tools, slices);
-  store.dispatch(opened(guestData));
-  keepDeviceSlicesSaved(store, tools.records);
+  const { records } = tools;
+  const store = createStore(tools, await loadDeviceSlices(records));
+  const owner = selectUid(store.getState());
+  store.dispatch(opened(await loadSettingsAlone(records, owner)));
+  keepDeviceSlicesSaved(store, records);
   return store;
 }

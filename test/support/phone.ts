@@ -9,7 +9,6 @@ import {
   selectNote,
   symbolsOf,
 } from '../../src/store/userData/selectors';
-import { openUsersData } from '../../src/store/userData/owners';
 import { startUserData } from '../../src/store/userData/startUserData';
 import { createMemoryStorage } from '../fakes/memoryStorage';
 
@@ -113,8 +112,7 @@ export async function launchPhone(
     };
     const store = await openStore({ services, records });
     Object.assign(run, { store, records });
-    await store.dispatch(openUsersData());
-    store.dispatch(startUserData(store));
+    await store.dispatch(startUserData(store));
   }
 
   await launch();

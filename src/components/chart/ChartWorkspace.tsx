@@ -7,6 +7,7 @@ import type { ChartPrefs } from '../../store/chartsSlice';
 import { layouts } from '../../theme';
 import Banner from '../common/Banner';
 import Deferred from '../common/Deferred';
+import OnceLaunched from '../common/OnceLaunched';
 import Trailing from '../common/Trailing';
 import PlanSection from '../plan/PlanSection';
 import BarsCaption from './BarsCaption';
@@ -97,8 +98,10 @@ export default function ChartWorkspace({
             decimals={content.decimals}
           />
         )}
-        <PlanSection symbol={symbol} swing={swing} />
-        {children}
+        <OnceLaunched quiet>
+          <PlanSection symbol={symbol} swing={swing} />
+          {children}
+        </OnceLaunched>
       </Trailing>
     </>
   );

@@ -29,6 +29,29 @@ function withGuestData(
   };
 }
 
+function openAccount(saved: UserDataState, guest: UserDataState): AppThunk {
+  return (dispatch, _getState, { records }) => {
+    const joined = withGuestData(saved, guest);
+    // One write, so that a kill loses nothing. What it leaves with the guest moves at the next launch.
+    records.write({
+      ...changedRecords(saved, joined),
+      ...changedRecords(guest, { ...guest, documents: {} }),
+    });
+    dispatch(opened(joined));
+  };
+}
+
+export function openDataAtLaunch(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { records }) => {
+    const uid = selectUid(getState());
+    const [guest, saved] = await Promise.all([
+      loadUserData(records, null),
+      uid && loadUserData(records, uid),
+    ]);
+    dispatch(saved ? openAccount(saved, guest) : opened(guest));
+  };
+}
+
 /** Shows the data of whoever is signed in, after moving the guest's into it. */
 export function openUsersData(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { records }) => {
@@ -44,13 +67,7 @@ export function openUsersData(): AppThunk<Promise<void>> {
     const saved = await loadUserData(records, uid);
     const guest = getState().userData;
     if (selectUid(getState()) === uid && guest.owner === null) {
-      const joined = withGuestData(saved, guest);
-      // One write, so that a kill loses nothing. What it leaves with the guest moves at the next launch.
-      records.write({
-        ...changedRecords(saved, joined),
-        ...changedRecords(guest, { ...guest, documents: {} }),
-      });
-      dispatch(opened(joined));
+      dispatch(openAccount(saved, guest));
     }
   };
 }

@@ -1,6 +1,10 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { z } from 'zod';
-import { contentSchemaOf, type Content } from '../../domain/sync/content';
+import {
+  contentSchemaOf,
+  SETTINGS_KEY,
+  type Content,
+} from '../../domain/sync/content';
 import {
   syncFactsSchema,
   type LocalDocument,
@@ -29,12 +33,12 @@ function remove(records: DeviceRecords, keys: string[]): Promise<boolean> {
   return records.write(Object.fromEntries(keys.map(key => [key, undefined])));
 }
 
-export async function loadUserData(
+async function loadRecords(
   records: DeviceRecords,
   owner: string | null,
+  keys: string[],
 ): Promise<UserDataState> {
   const folder = folderOf(owner);
-  const keys = await records.keys(folder);
   const { [folder + ACCOUNT_KEY]: facts, ...found } = await records.read(
     keys,
     key =>
@@ -61,6 +65,21 @@ export async function loadUserData(
       ? account
       : { ...account, cursors: EMPTY_GUEST.account.cursors },
   };
+}
+
+export async function loadUserData(
+  records: DeviceRecords,
+  owner: string | null,
+): Promise<UserDataState> {
+  return loadRecords(records, owner, await records.keys(folderOf(owner)));
+}
+
+/** Enough to show, but never to edit or sync. */
+export function loadSettingsAlone(
+  records: DeviceRecords,
+  owner: string | null,
+): Promise<UserDataState> {
+  return loadRecords(records, owner, [folderOf(owner) + SETTINGS_KEY]);
 }
 
 /** The records to write so that the device goes from one state of an owner's data to another. */

@@ -1,6 +1,6 @@
 import type { AppStore, AppThunk } from '../store';
 import { startSync } from '../sync/startSync';
-import { openUsersData, selectUid } from './owners';
+import { openDataAtLaunch, openUsersData, selectUid } from './owners';
 import { changedRecords, keepOnlyVisitsOf } from './savedUserData';
 import { selectLists, selectOwner } from './selectors';
 
@@ -39,9 +39,10 @@ function followUser(subscribe: AppStore['subscribe']): AppThunk {
   };
 }
 
-/** Keeps the open data saved and synced, and changes it with the user. */
-export function startUserData(store: AppStore): AppThunk {
-  return (dispatch, _getState, tools) => {
+/** Opens the last user's data from the device, then keeps it saved and synced. Waits for no network. */
+export function startUserData(store: AppStore): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, tools) => {
+    await dispatch(openDataAtLaunch());
     dispatch(keepSaved(store.subscribe));
     dispatch(followUser(store.subscribe));
     startSync(store, tools);
