@@ -16,13 +16,16 @@ export function useLaunch(services: Services): Launch {
   const [stage, setStage] = useState<Launch['stage']>('launching');
 
   useEffect(() => {
+    if (stage !== 'launching') {
+      return;
+    }
     function fail(error: unknown): void {
       services.crashReports.report(error);
       setStage('failed');
     }
-    if (stage === 'launching' && runtime) {
+    if (runtime) {
       finishLaunch(runtime).then(() => setStage('launched'), fail);
-    } else if (stage === 'launching') {
+    } else {
       beginLaunch(services).then(setRuntime, fail);
     }
   }, [runtime, services, stage]);

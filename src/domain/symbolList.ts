@@ -1,5 +1,5 @@
 import { withoutRemarks } from './symbolRemarks';
-import { belowLoneHeading, forEachRow } from './symbolTable';
+import { belowLoneHeading, forEachRow, type Row } from './symbolTable';
 import { wordsOf } from './symbolText';
 import {
   hasExchangePrefix,
@@ -9,8 +9,6 @@ import {
   mostly,
   SAMPLE,
 } from './symbolWords';
-
-type Row = string[];
 
 const COMMENT_LINE = /^ *(#{1,2}(?!#)|\/\/|"?sep=).*/gim;
 const BULLET_OR_LABEL =

@@ -1,7 +1,7 @@
 import { joinSpacedSymbols } from './symbolPrefixes';
+import type { Row } from './symbolTable';
 import { hasLowerCase, looksLikeTicker, mostly } from './symbolWords';
 
-type Row = string[];
 type Line = { ticker: string; remark: string };
 
 const TICKER_AND_MORE = /^([^a-z\s]{0,29}[^a-z\s:])(:? +)(\S[^]*)$/;

@@ -3,6 +3,8 @@ import { withExchange } from './symbolPrefixes';
 import { symbolOf } from './symbolText';
 import { looksLikeTicker } from './symbolWords';
 
+export type Row = string[];
+
 const NAME =
   '(?:(?:stock|ticker|security|trading)[ _]?)?(?:symbol|ticker)s?(?: ?/ ?[a-z]+| ?\\([a-z ]+\\))?:?';
 const HEADING = new RegExp(`^${NAME}$`, 'i');
@@ -26,7 +28,7 @@ function mentionsHeading(text: string): boolean {
 export function forEachRow(
   text: string,
   delimiter: string,
-  visit: (cells: string[]) => void,
+  visit: (cells: Row) => void,
 ): void {
   // A delimiter ends every line: without one, papaparse searches the rest of
   // the file for it after each quoted cell. It also allows no space before a quote.

@@ -2,8 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { AppState, Keyboard } from 'react-native';
 import { locked, selectLock } from '../../store/lock/lockSlice';
+import type { AppStore } from '../../store/store';
 import { useRuntime } from '../useRuntime';
 import type { BeginTask } from './useResumeAfterUnlock';
+
+/** False if the lock is off, or was already showing. */
+function lockNow(store: AppStore): boolean {
+  const isUnlocked = selectLock(store.getState()).status === 'unlocked';
+  if (isUnlocked) {
+    store.dispatch(locked());
+  }
+  return isUnlocked;
+}
 
 /** Locks in the background. Behind the lock the app turns to Home, unless a task is under way. */
 export function useAutoLock(): BeginTask {
@@ -14,10 +24,8 @@ export function useAutoLock(): BeginTask {
   useEffect(() => {
     // Face ID's own prompt makes the app inactive, so locking on that would loop.
     const listener = AppState.addEventListener('change', state => {
-      const { status } = selectLock(store.getState());
-      if (state === 'background' && status === 'unlocked') {
+      if (state === 'background' && lockNow(store)) {
         Keyboard.dismiss();
-        store.dispatch(locked());
         if (tasksUnderWay.current === 0) {
           navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
         }
@@ -29,9 +37,7 @@ export function useAutoLock(): BeginTask {
   // A failure screen takes the gate's place, and nothing would lock the app behind it.
   useEffect(
     () => () => {
-      if (selectLock(store.getState()).status === 'unlocked') {
-        store.dispatch(locked());
-      }
+      lockNow(store);
     },
     [store],
   );

@@ -64,7 +64,7 @@ export function createHistory(
     }
     // The newest bars may be the wrong ones, so the quote names the unit.
     const row = await upstream.quotes([symbol])(symbol);
-    return inOneUnit(symbol, bars, row?.last_price ?? row?.prev_close);
+    return inOneUnit(symbol, bars, row);
   }
 
   async function load(

@@ -1,9 +1,7 @@
 import type { Bar } from '../../../../contracts/bar';
 import { exchangeSuffixOf } from '../../../../contracts/symbol';
 import { DAY_MS } from '../../durations';
-
-/** `ratio` is new shares for each old one. */
-export type Split = { time: number; ratio: number };
+import type { QuoteRow, Split } from '../upstream/rows';
 
 /** A smaller split's step cannot be told from an ordinary gap. */
 const SMALLEST_SPLIT = 1.45;
@@ -61,18 +59,18 @@ export function adjustedFor(bars: Bar[], { time, ratio }: Split): Bar[] {
 
 /**
  * Some London prices come in pounds among the pence. This puts all in the unit of
- * `recentPrice`, and gives back the very same bars if they already are.
+ * the quote's row, and gives back the very same bars if they already are.
  */
 export function inOneUnit(
   symbol: string,
   bars: Bar[],
-  recentPrice?: number | null,
+  row?: QuoteRow | null,
 ): Bar[] {
   if (exchangeSuffixOf(symbol) !== 'L') {
     return bars;
   }
   const mended = [...bars];
-  let neighbour = recentPrice ?? NaN;
+  let neighbour = row?.last_price ?? row?.prev_close ?? NaN;
   let steps = 0;
   for (let index = bars.length - 1; index >= 0; index--) {
     for (const name of PRICES_LATEST_FIRST) {

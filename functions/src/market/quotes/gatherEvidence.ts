@@ -96,11 +96,7 @@ export function createEvidenceGatherer(
       }
       const [days, intraday] = await Promise.all(
         (await barReaders).map(async read =>
-          inOneUnit(
-            symbol,
-            await read(symbol),
-            row.last_price ?? row.prev_close,
-          ),
+          inOneUnit(symbol, await read(symbol), row),
         ),
       );
       return { time, exchange: exchangeOf(symbol), row, days, intraday };

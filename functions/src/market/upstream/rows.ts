@@ -6,7 +6,6 @@ import {
   normalizeSymbol,
 } from '../../../../contracts/symbol';
 import { DAY_MS } from '../../durations';
-import type { Split } from '../bars/scaleFaults';
 import { localDayAt, timeFromWallClock } from '../clock/localTime';
 import { exchangeName } from './exchangeNames';
 
@@ -153,6 +152,9 @@ export function readBars(
     .sort((a, b) => a.time - b.time)
     .filter((bar, index, bars) => bar.time !== bars[index + 1]?.time);
 }
+
+/** `ratio` is new shares for each old one. */
+export type Split = { time: number; ratio: number };
 
 export function readSplits(
   rows: BarRow[],
