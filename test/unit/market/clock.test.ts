@@ -110,7 +110,9 @@ test.each(EXCHANGE_SUFFIXES)('.%s opens in its own morning', suffix => {
   const opening = new Date(opensAt).toLocaleString('en-GB', {
     timeZone: exchange.zone,
   });
-  expect(opening).toMatch(/^13\/06\/2025, (07|08|09|10):/);
+  expect(opening).toMatch(
+    suffix === 'MX' ? /^13\/06\/2025, 07:30/ : /^13\/06\/2025, (08|09|10):/,
+  );
   expect(sessionAt(exchange, opensAt - 1)).toBe('closed');
   expect(sessionAt(exchange, opensAt)).toBe('regular');
 });
